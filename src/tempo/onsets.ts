@@ -1,0 +1,42 @@
+import { MEL_BAND_COUNT, WINDOW_STEPS } from './melSpectrum';
+import { getSmoothingCoefficient } from './timeBase';
+
+export const ONSET_BAND_COUNT = 4;
+
+const GROUP_SIZE = MEL_BAND_COUNT / ONSET_BAND_COUNT;
+const REFERENCE_COEFFICIENT = getSmoothingCoefficient(3);
+const RECENT_COEFFICIENT = getSmoothingCoefficient(0.03);
+const LEVEL_FLOOR = 1e-6;
+
+/**
+ * Returns a function from one step of mel magnitudes to ONSET_BAND_COUNT onset strengths, in a
+ * reused array. Each magnitude is compared with its own history, so neither the level nor the
+ * loudspeaker's frequency response matters.
+ */
+export function createOnsetDetector(): (magnitudes: Float32Array) => Float32Array {
+  const references = new Float64Array(MEL_BAND_COUNT);
+  const recents = new Float64Array(MEL_BAND_COUNT);
+  const onsets = new Float32Array(ONSET_BAND_COUNT);
+  let stepCount = 0;
+
+  return (magnitudes) => {
+    stepCount++;
+    const referenceCoefficient = Math.max(REFERENCE_COEFFICIENT, 1 / stepCount);
+    const isWindowFull = stepCount > WINDOW_STEPS;
+    for (let group = 0; group < ONSET_BAND_COUNT; group++) {
+      let growth = 1;
+      for (let band = group * GROUP_SIZE; band < (group + 1) * GROUP_SIZE; band++) {
+        const magnitude = magnitudes[band];
+        const recent = isWindowFull ? recents[band] : magnitude;
+        references[band] += referenceCoefficient * (magnitude - references[band]);
+        recents[band] = recent + RECENT_COEFFICIENT * (magnitude - recent);
+        if (magnitude > recent) {
+          const reference = references[band] + LEVEL_FLOOR;
+          growth *= (reference + 2 * magnitude) / (reference + 2 * recent);
+        }
+      }
+      onsets[group] = Math.log(growth) / GROUP_SIZE;
+    }
+    return onsets;
+  };
+}
