@@ -1,0 +1,67 @@
+import { availableParallelism } from 'node:os';
+
+import { SingleBar } from 'cli-progress';
+import { Piscina } from 'piscina';
+
+export interface WorkerJob<Task> {
+  /** Absolute path of a module whose default export handles one task. */
+  workerPath: string;
+  tasks: Task[];
+  /** Shown beside the progress bar, which is drawn only if stderr is a terminal. */
+  label: string;
+}
+
+function eraseProgressBar(): void {
+  if (!process.stderr.isTTY) return;
+  process.stderr.cursorTo(0);
+  process.stderr.clearLine(0);
+}
+
+/** Runs the tasks on all cores and yields each outcome, in task order, as soon as it is known. */
+export async function* streamFromWorkers<Task, Result>({
+  workerPath,
+  tasks,
+  label,
+}: WorkerJob<Task>): AsyncGenerator<PromiseSettledResult<Result>> {
+  if (tasks.length === 0) return;
+  const threadCount = Math.min(tasks.length, availableParallelism());
+  const pool = new Piscina<Task, Result>({
+    filename: workerPath,
+    minThreads: threadCount,
+    maxThreads: threadCount,
+  });
+  const progressBar = new SingleBar({
+    format: `${label} [{bar}] {value}/{total}`,
+    clearOnComplete: true,
+    forceRedraw: true,
+    // Leaves the terminal's wrapping mode alone, so that Ctrl+C cannot leave it changed.
+    linewrap: true,
+  });
+
+  progressBar.start(tasks.length, 0);
+  const pendingOutcomes = tasks.map((task) =>
+    Promise.allSettled([pool.run(task)]).finally(() => progressBar.increment()),
+  );
+  try {
+    for (const pendingOutcome of pendingOutcomes) {
+      const [outcome] = await pendingOutcome;
+      // The caller may print to the same terminal.
+      eraseProgressBar();
+      yield outcome;
+      if (process.stderr.isTTY) progressBar.render();
+    }
+  } finally {
+    progressBar.stop();
+    await pool.destroy();
+  }
+}
+
+/** Runs the tasks on all cores and returns the results in task order. Rejects if a task fails. */
+export async function mapInWorkers<Task, Result>(job: WorkerJob<Task>): Promise<Result[]> {
+  const results: Result[] = [];
+  for await (const outcome of streamFromWorkers<Task, Result>(job)) {
+    if (outcome.status === 'rejected') throw outcome.reason;
+    results.push(outcome.value);
+  }
+  return results;
+}
