@@ -1,0 +1,23 @@
+export const common = {
+  appName: 'Tempo Detector',
+  back: 'Back',
+  close: 'Close',
+  cancel: 'Cancel',
+  done: 'Done',
+  decrease: 'Decrease: {{label}}',
+  increase: 'Increase: {{label}}',
+  bpm: 'BPM',
+  spokenBpm: '{{value}} beats per minute',
+  noReading: 'No reading',
+  save: 'Save',
+  sendToMetronome: 'Send to metronome',
+  runningTab: '{{tab}}, running',
+  screens: {
+    Live: 'Live',
+    Tap: 'Tap',
+    Metronome: 'Metronome',
+    Saved: 'Saved readings',
+    Settings: 'Settings',
+  },
+  tempoTerms: { largo: 'LARGO', andante: 'ANDANTE', allegro: 'ALLEGRO', presto: 'PRESTO' },
+} as const;

@@ -1,0 +1,18 @@
+import { createInstance } from 'i18next';
+import { en } from './en/index';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en };
+  }
+}
+
+export const i18n = createInstance();
+
+void i18n.init({
+  lng: 'en',
+  resources: { en: { translation: en } },
+  initAsync: false,
+  // React escapes text itself.
+  interpolation: { escapeValue: false },
+});

@@ -1,0 +1,77 @@
+import { range } from 'd3-array';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Text as SvgText } from 'react-native-svg';
+import { drawRadialLines, getPolarPoint } from '../skins/paths';
+import type { GaugeStyle } from '../skins/skin';
+import { useSkin } from '../skins/SkinContext';
+import { MAX_BPM, MIN_BPM } from '../tempo/tempoRange';
+import { Artwork } from './Artwork';
+import { createGaugeScale } from './gaugeScale';
+
+const NUMERAL_STEP = 20;
+/** Distance from the centre of a numeral to its baseline, in font sizes. */
+const BASELINE_OFFSET = 0.35;
+
+const TEMPO_TERMS = [
+  { term: 'largo', bpm: 54 },
+  { term: 'andante', bpm: 92 },
+  { term: 'allegro', bpm: 140 },
+  { term: 'presto', bpm: 188 },
+] as const;
+
+function listScaleValues(step: number): number[] {
+  return range(MIN_BPM, MAX_BPM + 1, step);
+}
+
+interface ScaleLabelProps {
+  degrees: number;
+  labelStyle: GaugeStyle['numerals'];
+  isTangential?: boolean;
+  children: string;
+}
+
+function ScaleLabel({ degrees, labelStyle, isTangential, children }: ScaleLabelProps) {
+  const { gauge, surfaces } = useSkin();
+  const { radius, fontFamily, fontSize } = labelStyle;
+  const { x, y } = getPolarPoint(gauge.pivot, radius, degrees);
+  return (
+    <SvgText
+      transform={`translate(${x} ${y}) rotate(${isTangential ? degrees : 0})`}
+      dy={fontSize * BASELINE_OFFSET}
+      textAnchor="middle"
+      fontFamily={fontFamily}
+      fontSize={fontSize}
+      fill={surfaces.dial.textColor}
+    >
+      {children}
+    </SvgText>
+  );
+}
+
+export const GaugeFace = memo(function GaugeFace() {
+  const { t } = useTranslation();
+  const { gauge } = useSkin();
+  const { pivot, radius, numerals, tempoTerms } = gauge;
+  const toDegrees = createGaugeScale(gauge);
+  const tickShapes = gauge.ticks.map(({ step, length, width, color }) => ({
+    path: drawRadialLines(pivot, radius - length, radius, listScaleValues(step).map(toDegrees)),
+    stroke: color,
+    strokeWidth: width,
+  }));
+  return (
+    <Artwork size={gauge.size} shapes={[...gauge.face, ...tickShapes]}>
+      {listScaleValues(NUMERAL_STEP).map((bpm) => (
+        <ScaleLabel key={bpm} degrees={toDegrees(bpm)} labelStyle={numerals}>
+          {String(bpm)}
+        </ScaleLabel>
+      ))}
+      {tempoTerms &&
+        TEMPO_TERMS.map(({ term, bpm }) => (
+          <ScaleLabel key={term} degrees={toDegrees(bpm)} labelStyle={tempoTerms} isTangential>
+            {t(`common.tempoTerms.${term}`)}
+          </ScaleLabel>
+        ))}
+    </Artwork>
+  );
+});

@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from './metrics';
+import { Surface } from './Surface';
+import { Text } from './Text';
+
+/** A titled card on a stack screen or a sheet. */
+export function Section({ title, children }: { title: string; children: ReactNode }) {
+  return (
+    <View style={styles.section}>
+      <Text role="heading" aria-level={2} variant="heading">
+        {title}
+      </Text>
+      <Surface name="card" style={styles.card}>
+        {children}
+      </Surface>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: spacing.sm },
+  card: { gap: spacing.sm, padding: spacing.md },
+});

@@ -1,0 +1,41 @@
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { useSkin } from '../skins/SkinContext';
+import { MIN_TARGET_SIZE, spacing } from './metrics';
+import { getSurfaceViewStyle } from './Surface';
+import { Text } from './Text';
+
+interface TextFieldProps extends Omit<TextInputProps, 'style'> {
+  label: string;
+  error?: string;
+}
+
+export function TextField({ label, error, ...inputProps }: TextFieldProps) {
+  const { surfaces, text, colorScheme } = useSkin();
+  const { field } = surfaces;
+  return (
+    <View style={styles.container}>
+      <Text variant="caption" tone="muted" aria-hidden>
+        {label}
+      </Text>
+      <TextInput
+        aria-label={label}
+        keyboardAppearance={colorScheme}
+        placeholderTextColor={field.mutedColor}
+        cursorColor={field.accentColor}
+        {...inputProps}
+        style={[getSurfaceViewStyle(field), text.body, styles.input, { color: field.textColor }]}
+      />
+      {error && (
+        <Text role="alert" aria-live="assertive" variant="caption" tone="danger">
+          {error}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: spacing.xs },
+  // Mobile Safari zooms the page on a field whose font is under 16 px.
+  input: { minHeight: MIN_TARGET_SIZE, paddingHorizontal: spacing.md, fontSize: 16 },
+});
