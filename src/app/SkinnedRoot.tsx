@@ -1,0 +1,62 @@
+import {
+  DefaultTheme,
+  NavigationContainer,
+  type LinkingOptions,
+  type Theme,
+} from '@react-navigation/native';
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useMemo, type ReactNode } from 'react';
+import { selectSkinId } from '../features/settings/settingsSlice';
+import type { Skin } from '../skins/skin';
+import { SkinContext } from '../skins/SkinContext';
+import { skins } from '../skins/skins';
+import { SkinTransition } from '../ui/SkinTransition';
+import { useAppSelector } from './hooks';
+import { RootStack } from './RootStack';
+import type { RootStackParamList } from './routes';
+
+// The picker shows every skin at once, and a tap must restyle the app without a wait.
+const FONTS = Object.fromEntries(
+  Object.values(skins).flatMap((skin) => Object.entries(skin.fonts)),
+);
+
+function createNavigationTheme({ colorScheme, surfaces }: Skin): Theme {
+  return {
+    ...DefaultTheme,
+    dark: colorScheme === 'dark',
+    colors: { ...DefaultTheme.colors, background: surfaces.screen.color },
+  };
+}
+
+export interface SkinnedRootProps {
+  linking?: LinkingOptions<RootStackParamList>;
+  /** The entry point's own views, drawn over the screens with the app's skin and strings. */
+  children?: ReactNode;
+}
+
+export function SkinnedRoot({ linking, children }: SkinnedRootProps) {
+  const skin = skins[useAppSelector(selectSkinId)];
+  const theme = useMemo(() => createNavigationTheme(skin), [skin]);
+  const [areFontsLoaded, fontError] = useFonts(FONTS);
+
+  // After a font error the app is still usable in the system font.
+  if (!areFontsLoaded && !fontError) return null;
+
+  return (
+    <SkinContext value={skin}>
+      <StatusBar style={skin.colorScheme === 'dark' ? 'light' : 'dark'} />
+      <NavigationContainer
+        theme={theme}
+        linking={linking}
+        documentTitle={{ enabled: false }}
+        onReady={SplashScreen.hide}
+      >
+        <RootStack />
+        {children}
+      </NavigationContainer>
+      <SkinTransition />
+    </SkinContext>
+  );
+}

@@ -1,0 +1,97 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { LucideIcon } from 'lucide-react-native';
+import Activity from 'lucide-react-native/icons/activity';
+import CircleDot from 'lucide-react-native/icons/circle-dot';
+import Metronome from 'lucide-react-native/icons/metronome';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { selectIsLiveActive } from '../features/live/liveSelectors';
+import { selectIsClickPlaying } from '../features/metronome/metronomeSlice';
+import { Icon } from '../ui/Icon';
+import { Lamp } from '../ui/Lamp';
+import { COMPACT_FONT_SCALE_LIMIT, spacing } from '../ui/metrics';
+import { Surface, useToneColor } from '../ui/Surface';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+import { useLayoutMode } from '../ui/useLayoutMode';
+import { useAppSelector } from './hooks';
+import type { RootState } from './rootReducer';
+import type { TabParamList } from './routes';
+import { TabColumn } from './TabColumn';
+
+interface TabDefinition {
+  name: keyof TabParamList;
+  icon: LucideIcon;
+  selectIsRunning: (state: RootState) => boolean;
+}
+
+const TABS: TabDefinition[] = [
+  { name: 'Live', icon: Activity, selectIsRunning: selectIsLiveActive },
+  { name: 'Tap', icon: CircleDot, selectIsRunning: () => false },
+  { name: 'Metronome', icon: Metronome, selectIsRunning: selectIsClickPlaying },
+];
+
+interface TabButtonProps {
+  tab: TabDefinition;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+function TabButton({ tab, isSelected, onPress }: TabButtonProps) {
+  const { t } = useTranslation();
+  const { isTwoColumn } = useLayoutMode();
+  const isRunning = useAppSelector(tab.selectIsRunning);
+  const accentColor = useToneColor('accent');
+  const title = t(`common.screens.${tab.name}`);
+  const testID = `tab-${tab.name.toLowerCase()}`;
+  const tone = isSelected ? 'accent' : 'muted';
+  return (
+    <Touchable
+      testID={testID}
+      role="tab"
+      aria-selected={isSelected}
+      aria-label={isRunning ? t('common.runningTab', { tab: title }) : title}
+      onPress={onPress}
+      style={[styles.button, isTwoColumn && styles.inlineButton]}
+    >
+      {isSelected && <View style={[styles.selectionMark, { backgroundColor: accentColor }]} />}
+      <View>
+        <Icon glyph={tab.icon} tone={tone} />
+        {isRunning && (
+          <View style={styles.runningLamp}>
+            <Lamp testID={`${testID}-running`} state="accent" />
+          </View>
+        )}
+      </View>
+      <Text variant="caption" tone={tone} maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}>
+        {title}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const selectedName = state.routes[state.index].name;
+  return (
+    <Surface name="tabBar" role="navigation" style={{ paddingBottom: insets.bottom }}>
+      <TabColumn role="tablist" style={styles.row}>
+        {TABS.map((tab) => (
+          <TabButton
+            key={tab.name}
+            tab={tab}
+            isSelected={tab.name === selectedName}
+            onPress={() => navigation.navigate(tab.name)}
+          />
+        ))}
+      </TabColumn>
+    </Surface>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  button: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2, paddingVertical: 7 },
+  inlineButton: { flexDirection: 'row', gap: spacing.md },
+  selectionMark: { position: 'absolute', top: 0, width: 40, height: 3 },
+  runningLamp: { position: 'absolute', top: -1, right: -9 },
+});

@@ -1,0 +1,8 @@
+import { combineSlices } from '@reduxjs/toolkit';
+import { liveSlice } from '../features/live/liveSlice';
+import { metronomeSlice } from '../features/metronome/metronomeSlice';
+import { settingsSlice } from '../features/settings/settingsSlice';
+
+export const rootReducer = combineSlices(liveSlice, metronomeSlice, settingsSlice);
+
+export type RootState = ReturnType<typeof rootReducer>;

@@ -1,0 +1,29 @@
+import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
+import { addLiveAnnouncementListener } from '../features/live/liveAnnouncements';
+import { addLiveCaptureListener } from '../features/live/liveCapture';
+import type { Services } from '../services/services';
+import { addKeepAwakeListener } from './keepAwake';
+import { rootReducer, type RootState } from './rootReducer';
+import type { AppDispatch } from './storeTypes';
+
+export function createAppStore(services: Services) {
+  const { middleware, startListening } = createListenerMiddleware<RootState, AppDispatch, Services>(
+    { extra: services },
+  );
+  addLiveCaptureListener(startListening);
+  addLiveAnnouncementListener(startListening);
+  addKeepAwakeListener(startListening);
+
+  return configureStore({
+    reducer: rootReducer,
+    middleware: (getDefaultMiddleware) =>
+      getDefaultMiddleware({
+        thunk: { extraArgument: services },
+        // These development checks walk every saved reading on each of four estimates a second.
+        immutableCheck: false,
+        serializableCheck: false,
+      }).prepend(middleware),
+  });
+}
+
+export type AppStore = ReturnType<typeof createAppStore>;

@@ -1,0 +1,26 @@
+import { useTranslation } from 'react-i18next';
+import { useAppSelector } from '../../app/hooks';
+import { Readout } from '../../ui/Readout';
+import { ConfidenceBar } from './ConfidenceBar';
+import { formatReading, isConfident } from './liveReading';
+import { selectIsLastReadingShown, selectShownReading } from './liveSelectors';
+
+export function LiveReadout() {
+  const { t } = useTranslation();
+  const value = useAppSelector((state) => {
+    const reading = selectShownReading(state);
+    return reading && formatReading(reading);
+  });
+  const isDimmed = useAppSelector(({ live }) => !live.reading || !isConfident(live.reading));
+  const isLastReading = useAppSelector(selectIsLastReadingShown);
+  return (
+    <Readout
+      testID="live-readout"
+      value={value}
+      isDimmed={isDimmed}
+      qualifier={isLastReading ? t('live.last') : undefined}
+    >
+      <ConfidenceBar />
+    </Readout>
+  );
+}

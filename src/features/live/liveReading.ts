@@ -1,0 +1,52 @@
+import { MAX_BPM, MIN_BPM } from '../../tempo/tempoRange';
+
+/** An estimate that has a tempo. */
+export interface Detection {
+  bpm: number;
+  confidence: number;
+  rivals: number[];
+}
+
+/** A detection as shown: after the preferred range or the user's chosen rival. */
+export interface LiveReading extends Detection {
+  detection: Detection;
+}
+
+const MIN_CONFIDENCE_FOR_DECIMAL = 0.5;
+const MAX_RIVAL_COUNT = 2;
+const SAME_TEMPO_TOLERANCE = 0.04;
+
+export function isConfident({ confidence }: { confidence: number }): boolean {
+  return confidence >= MIN_CONFIDENCE_FOR_DECIMAL;
+}
+
+export function formatReading(reading: Detection): string {
+  return reading.bpm.toFixed(isConfident(reading) ? 1 : 0);
+}
+
+export function isSameTempo(firstBpm: number, secondBpm: number): boolean {
+  return Math.abs(firstBpm / secondBpm - 1) <= SAME_TEMPO_TOLERANCE;
+}
+
+/** The detector's ranking without `bpm` itself; always includes the half or the double. */
+function listRivals(detection: Detection, bpm: number): number[] {
+  const ranked = [detection.bpm, ...detection.rivals].filter((rival) => !isSameTempo(rival, bpm));
+  const rivals = ranked.slice(0, MAX_RIVAL_COUNT);
+  const octaves = [bpm / 2, bpm * 2].filter((octave) => octave >= MIN_BPM && octave <= MAX_BPM);
+  const hasOctave = rivals.some((rival) => octaves.some((octave) => isSameTempo(rival, octave)));
+  return hasOctave ? rivals : [...rivals.slice(0, MAX_RIVAL_COUNT - 1), octaves[0]];
+}
+
+export function createLiveReading(
+  detection: Detection,
+  bpm: number,
+  previousRivals: number[] = [],
+): LiveReading {
+  const rivals = listRivals(detection, bpm);
+  // A rival that is still offered keeps its position, so that it does not move under a finger.
+  const hasSwapped = rivals.some(
+    (rival, index) => previousRivals.findIndex((other) => isSameTempo(rival, other)) === 1 - index,
+  );
+  if (hasSwapped) rivals.reverse();
+  return { bpm, confidence: detection.confidence, rivals, detection };
+}
