@@ -1,0 +1,54 @@
+import { NavigationContainerRefContext } from '@react-navigation/native';
+import { use, useEffect } from 'react';
+
+function focusFirstControl(): void {
+  const isReachable = (element: Element) => !element.closest('[inert]');
+  const { activeElement } = document;
+  if (activeElement && activeElement !== document.body && isReachable(activeElement)) return;
+  const controls = document.querySelectorAll<HTMLElement>('[tabindex="0"]');
+  [...controls].find(isReachable)?.focus({ preventScroll: true });
+}
+
+/** Escape closes the top screen or sheet; focus moves into it, and back to its opener afterwards. */
+export function KeyboardNavigation() {
+  const navigation = use(NavigationContainerRefContext);
+
+  useEffect(() => {
+    if (!navigation) return;
+    const focusedElementByDepth: HTMLElement[] = [];
+    const getDepth = () => navigation.getRootState()?.index ?? 0;
+    let previousDepth = 0;
+
+    const abortController = new AbortController();
+    const { signal } = abortController;
+    document.addEventListener(
+      'focusin',
+      ({ target }) => {
+        if (target instanceof HTMLElement) focusedElementByDepth[getDepth()] = target;
+      },
+      { signal },
+    );
+    document.addEventListener(
+      'keydown',
+      ({ key, repeat, isComposing }) => {
+        if (key === 'Escape' && !repeat && !isComposing && getDepth() > 0) navigation.goBack();
+      },
+      // Text inputs stop the propagation of key events.
+      { signal, capture: true },
+    );
+    const unsubscribe = navigation.addListener('state', () => {
+      const depth = getDepth();
+      if (depth === previousDepth) return;
+      if (depth < previousDepth) focusedElementByDepth[depth]?.focus({ preventScroll: true });
+      focusFirstControl();
+      previousDepth = depth;
+    });
+
+    return () => {
+      abortController.abort();
+      unsubscribe();
+    };
+  }, [navigation]);
+
+  return null;
+}

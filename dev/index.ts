@@ -1,0 +1,4 @@
+import { startApp } from '../src/app/startApp';
+import { createPhoneAppProps } from './phone/phoneAppProps';
+
+startApp(createPhoneAppProps());
