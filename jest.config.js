@@ -21,7 +21,10 @@ const logicProject = {
   displayName: 'logic',
   roots,
   testMatch: ['**/*.test.ts'],
-  transform: { '\\.(m?js|tsx?)$': 'babel-jest' },
+  transform: {
+    '\\.(m?js|tsx?)$': 'babel-jest',
+    '\\.ttf$': 'jest-expo/src/preset/assetFileTransformer.js',
+  },
   transformIgnorePatterns,
 };
 
