@@ -1,18 +1,126 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import {
+  audioInterrupted,
+  clickRequested,
+  foregroundChanged,
+  listeningRequested,
+  type StopReason,
+} from '../../app/audioEvents';
 import { clampBpm } from '../../tempo/tempoRange';
+import { DEFAULT_METRONOME_SETTINGS, type MetronomeSettings } from './metronomeSettings';
+
+/** A beat that has reached the loudspeaker. */
+export interface HeardBeat {
+  /** Counted from Play. */
+  index: number;
+  indexInBar: number;
+  bpm: number;
+  /** The user has chosen another tempo since this beat was rendered. */
+  isTempoStale: boolean;
+  isMuted: boolean;
+  /** When it was heard, on the clock of `Date.now()`. */
+  timestampMs: number;
+}
+
+export interface MetronomeState {
+  settings: MetronomeSettings;
+  isPlaying: boolean;
+  stopReason: StopReason | 'error' | null;
+  /** The tempo that a running ramp has reached. `settings.bpm` keeps its start for the next run. */
+  rampBpm: number | null;
+  beat: HeardBeat | null;
+}
+
+const initialState: MetronomeState = {
+  settings: DEFAULT_METRONOME_SETTINGS,
+  isPlaying: false,
+  stopReason: null,
+  rampBpm: null,
+  beat: null,
+};
+
+function getTempo(state: MetronomeState): number {
+  return state.rampBpm ?? state.settings.bpm;
+}
+
+function setTempo(state: MetronomeState, bpm: number): void {
+  const validBpm = clampBpm(Math.round(bpm));
+  if (state.rampBpm === null) state.settings.bpm = validBpm;
+  else state.rampBpm = validBpm;
+}
+
+function stopPlaying(state: MetronomeState, reason: MetronomeState['stopReason']): void {
+  if (!state.isPlaying) return;
+  state.isPlaying = false;
+  state.stopReason = reason;
+  state.rampBpm = null;
+  state.beat = null;
+}
 
 export const metronomeSlice = createSlice({
   name: 'metronome',
-  initialState: { settings: { bpm: 120 }, isPlaying: false },
+  initialState,
   reducers: {
-    tempoSent(state, { payload: bpm }: PayloadAction<number>) {
-      state.settings.bpm = clampBpm(Math.round(bpm));
+    metronomeSettingsLoaded(state, { payload }: PayloadAction<MetronomeSettings>) {
+      state.settings = payload;
+      state.rampBpm = null;
     },
+    settingsChanged(state, { payload: changes }: PayloadAction<Partial<MetronomeSettings>>) {
+      // Switching a running ramp off holds the tempo that it has reached.
+      if (changes.hasRamp === false) state.settings.bpm = getTempo(state);
+      if ('hasRamp' in changes || 'bpm' in changes) state.rampBpm = null;
+      Object.assign(state.settings, changes);
+    },
+    tempoStepped: (state, { payload: stepBpm }: PayloadAction<number>) =>
+      setTempo(state, getTempo(state) + stepBpm),
+    tempoTyped: (state, { payload: bpm }: PayloadAction<number>) => setTempo(state, bpm),
+    tempoSent(state, { payload: bpm }: PayloadAction<number>) {
+      state.settings.hasRamp = false;
+      state.settings.hasSilentBars = false;
+      state.rampBpm = null;
+      state.stopReason = null;
+      setTempo(state, bpm);
+    },
+    beatHeard(state, { payload: beat }: PayloadAction<HeardBeat>) {
+      if (!state.isPlaying) return;
+      state.beat = beat;
+      if (state.settings.hasRamp && !beat.isTempoStale) state.rampBpm = beat.bpm;
+    },
+    stopPressed: (state) => stopPlaying(state, 'stopped'),
+    playbackFailed: (state) => stopPlaying(state, 'error'),
   },
+  extraReducers: (builder) =>
+    builder
+      .addCase(clickRequested, (state) => {
+        state.isPlaying = true;
+        state.stopReason = null;
+      })
+      .addCase(listeningRequested, (state) => stopPlaying(state, 'stopped'))
+      .addCase(audioInterrupted, (state) => stopPlaying(state, 'interruption'))
+      .addCase(foregroundChanged, (state, { payload: { isForeground } }) => {
+        if (!isForeground) stopPlaying(state, 'background');
+      }),
   selectors: {
     selectIsClickPlaying: (state) => state.isPlaying,
+    selectMetronomeSettings: (state) => state.settings,
+    selectMetronomeTempo: getTempo,
+    selectHeardBeat: (state) => state.beat,
   },
 });
 
-export const { tempoSent } = metronomeSlice.actions;
-export const { selectIsClickPlaying } = metronomeSlice.selectors;
+export const {
+  metronomeSettingsLoaded,
+  settingsChanged,
+  tempoStepped,
+  tempoTyped,
+  tempoSent,
+  beatHeard,
+  stopPressed,
+  playbackFailed,
+} = metronomeSlice.actions;
+export const {
+  selectIsClickPlaying,
+  selectMetronomeSettings,
+  selectMetronomeTempo,
+  selectHeardBeat,
+} = metronomeSlice.selectors;

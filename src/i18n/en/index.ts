@@ -1,7 +1,9 @@
 import { common } from './common';
 import { live } from './live';
+import { metronome } from './metronome';
 
 export const en = {
   common,
   live,
+  metronome,
 } as const;
