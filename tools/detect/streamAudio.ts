@@ -7,9 +7,12 @@ import type { MonoAudio } from '../corpus/audioFile';
 export const FRAME_LENGTH = 1024;
 
 /** Streams `audio` through a new detector and returns every estimate. */
-export function streamAudio({ samples, sampleRate }: MonoAudio): TempoEstimate[] {
+export function streamAudio(
+  { samples, sampleRate }: MonoAudio,
+  createDetector = createTempoDetector,
+): TempoEstimate[] {
   const estimates: TempoEstimate[] = [];
-  const detector = createTempoDetector((estimate) => estimates.push(estimate));
+  const detector = createDetector((estimate) => estimates.push(estimate));
   for (const frame of splitIntoFrames(samples, FRAME_LENGTH)) {
     detector.processFrame(frame, sampleRate);
   }
