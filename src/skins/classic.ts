@@ -165,9 +165,9 @@ export const classic: Skin = {
   scrimColor: '#0C0603B8',
   lamp: { offColor: '#6B5233', onColor: AMBER, accentColor: '#FF6A45', radius: 99 },
   gauge: {
-    size: { width: 360, height: 244 },
+    size: { width: 360, height: 256 },
     pivot: gaugePivot,
-    sweepDegrees: 198,
+    sweepDegrees: 216,
     radius: 160,
     ticks: [
       { step: 2, length: 7, width: 0.7, color: INK },
@@ -177,9 +177,9 @@ export const classic: Skin = {
     numerals: { radius: 123, fontFamily: 'Besley_700Bold', fontSize: 15 },
     tempoTerms: { radius: 86, fontFamily: 'Barlow_600SemiBold', fontSize: 10 },
     face: [
-      { path: drawArc(gaugePivot, 160, -99, 99), stroke: INK, strokeWidth: 1.3 },
-      { path: drawArc(gaugePivot, 164.5, -99, 99), stroke: DARK_BRASS, strokeWidth: 0.8 },
-      { path: drawArc(gaugePivot, 86, -94, 94), stroke: BRASS, strokeWidth: 19, opacity: 0.3 },
+      { path: drawArc(gaugePivot, 160, -108, 108), stroke: INK, strokeWidth: 1.3 },
+      { path: drawArc(gaugePivot, 164.5, -108, 108), stroke: DARK_BRASS, strokeWidth: 0.8 },
+      { path: drawArc(gaugePivot, 86, -103, 103), stroke: BRASS, strokeWidth: 19, opacity: 0.3 },
     ],
     needle: [
       { path: needlePath, fill: INK, opacity: 0.16, offset: { x: 2.5, y: 2 } },

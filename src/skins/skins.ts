@@ -1,6 +1,9 @@
 import { classic } from './classic';
+import { dark } from './dark';
+import { risograph } from './risograph';
+import { seismograph } from './seismograph';
 
-export const skins = { classic };
+export const skins = { classic, risograph, seismograph, dark };
 
 export type SkinId = keyof typeof skins;
 

@@ -12,7 +12,7 @@ const SURFACE_BY_VARIANT = {
   active: 'activeButton',
 } as const;
 
-export interface ButtonProps extends Omit<TouchableProps, 'children'> {
+interface ButtonFaceProps {
   label: string;
   icon?: LucideIcon;
   /** Shows `icon` alone; `label` remains the accessible name. */
@@ -24,26 +24,35 @@ export interface ButtonProps extends Omit<TouchableProps, 'children'> {
   tone?: Tone;
 }
 
-export function Button({
+/** A button's appearance, without its behaviour. */
+export function ButtonFace({
   label,
   icon,
   isLabelHidden = false,
   variant = 'secondary',
   size = 'regular',
   tone,
-  ...touchableProps
-}: ButtonProps) {
+}: ButtonFaceProps) {
   const isLarge = size === 'large';
   return (
+    <Surface name={SURFACE_BY_VARIANT[variant]} style={[styles.face, isLarge && styles.large]}>
+      {icon && <Icon glyph={icon} size={isLarge ? 24 : 19} tone={tone} />}
+      {!isLabelHidden && (
+        <Text variant={isLarge ? 'action' : 'label'} tone={tone} style={styles.label}>
+          {label}
+        </Text>
+      )}
+    </Surface>
+  );
+}
+
+export type ButtonProps = ButtonFaceProps & Omit<TouchableProps, 'children'>;
+
+export function Button(props: ButtonProps) {
+  const { label, icon, isLabelHidden, variant, size, tone, ...touchableProps } = props;
+  return (
     <Touchable aria-label={label} {...touchableProps}>
-      <Surface name={SURFACE_BY_VARIANT[variant]} style={[styles.face, isLarge && styles.large]}>
-        {icon && <Icon glyph={icon} size={isLarge ? 24 : 19} tone={tone} />}
-        {!isLabelHidden && (
-          <Text variant={isLarge ? 'action' : 'label'} tone={tone} style={styles.label}>
-            {label}
-          </Text>
-        )}
-      </Surface>
+      <ButtonFace {...{ label, icon, isLabelHidden, variant, size, tone }} />
     </Touchable>
   );
 }

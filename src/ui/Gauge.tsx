@@ -15,6 +15,8 @@ const NEEDLE_SPRING = { type: 'spring', mass: 1, stiffness: 120, damping: 17 } a
 export const Gauge = memo(function Gauge({ bpm }: { bpm: number | null }) {
   const { gauge } = useSkin();
   const degrees = createGaugeScale(gauge)(bpm ?? MIN_BPM);
+  // The pivot may lie below the face.
+  const needleSize = { ...gauge.size, height: Math.max(gauge.size.height, gauge.pivot.y) };
   return (
     <Surface name="dial" style={styles.dial}>
       <FittedBox size={gauge.size}>
@@ -25,9 +27,12 @@ export const Gauge = memo(function Gauge({ bpm }: { bpm: number | null }) {
               testID="gauge-needle"
               animate={{ rotate: `${degrees.toFixed(2)}deg` }}
               transition={NEEDLE_SPRING}
-              style={getPivotLayerStyle(gauge.pivot, scale)}
+              style={[
+                getPivotLayerStyle(gauge.pivot, scale),
+                { height: needleSize.height * scale },
+              ]}
             >
-              <Artwork size={gauge.size} shapes={gauge.needle} />
+              <Artwork size={needleSize} shapes={gauge.needle} />
             </MotiView>
             <Artwork size={gauge.size} shapes={gauge.hub} />
           </>

@@ -1,12 +1,24 @@
+import { createSelector } from '@reduxjs/toolkit';
 import { useAppSelector } from '../../app/hooks';
-import { Gauge } from '../../ui/Gauge';
+import type { RootState } from '../../app/rootReducer';
+import { TempoInstruments } from '../../ui/TempoInstruments';
+import type { TraceData } from '../../ui/traceGeometry';
 import { selectShownReading } from './liveSelectors';
+import { HISTORY_SECONDS } from './liveState';
+
+/** Changes under 0.1 BPM are invisible, and would keep the needle's spring running. */
+function selectNeedleBpm(state: RootState): number | null {
+  const reading = selectShownReading(state);
+  return reading && Number(reading.bpm.toFixed(1));
+}
+
+const selectTraceData = createSelector(
+  [({ live }: RootState) => live.history, ({ live }: RootState) => live.elapsedSeconds],
+  (points, nowSeconds): TraceData => ({ points, nowSeconds, spanSeconds: HISTORY_SECONDS }),
+);
 
 export function LiveInstruments() {
-  const bpm = useAppSelector((state) => {
-    const reading = selectShownReading(state);
-    // Changes under 0.1 BPM are invisible, and would keep the needle's spring running.
-    return reading && Number(reading.bpm.toFixed(1));
-  });
-  return <Gauge bpm={bpm} />;
+  const bpm = useAppSelector(selectNeedleBpm);
+  const traceData = useAppSelector(selectTraceData);
+  return <TempoInstruments bpm={bpm} traceData={traceData} />;
 }

@@ -1,16 +1,11 @@
 import type { StopReason } from '../../app/audioEvents';
 import type { AudioInputError } from '../../services/audioInput';
 import type { TempoEstimate } from '../../tempo/tempoEstimate';
+import type { TracePoint } from '../../ui/traceGeometry';
 import type { LiveReading } from './liveReading';
 import type { RivalChoice } from './rivalChoice';
 
 export const HISTORY_SECONDS = 60;
-
-export interface HistoryPoint {
-  /** Seconds since Start. */
-  t: number;
-  bpm: number;
-}
 
 export interface LiveState {
   status: 'idle' | 'permission' | 'error' | TempoEstimate['status'];
@@ -24,7 +19,7 @@ export interface LiveState {
   rivalChoice: RivalChoice | null;
   song: { index: number; startSeconds: number };
   elapsedSeconds: number;
-  history: HistoryPoint[];
+  history: TracePoint[];
 }
 
 export const initialLiveState: LiveState = {

@@ -19,5 +19,12 @@ export const common = {
     Saved: 'Saved readings',
     Settings: 'Settings',
   },
+  skin: 'Skin',
+  trace: {
+    description:
+      'Tempo over the last {{seconds}} seconds, on a scale from {{minBpm}} to {{maxBpm}}',
+    age: '−{{seconds}}s',
+    now: 'now',
+  },
   tempoTerms: { largo: 'LARGO', andante: 'ANDANTE', allegro: 'ALLEGRO', presto: 'PRESTO' },
 } as const;

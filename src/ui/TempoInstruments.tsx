@@ -1,0 +1,34 @@
+import { StyleSheet, View } from 'react-native';
+import { useSkin } from '../skins/SkinContext';
+import { Gauge } from './Gauge';
+import { spacing } from './metrics';
+import { Trace } from './Trace';
+import type { TraceData } from './traceGeometry';
+
+interface TempoInstrumentsProps {
+  bpm: number | null;
+  traceData: TraceData;
+}
+
+/** The gauge, above the trace in a skin that has one. */
+export function TempoInstruments({ bpm, traceData }: TempoInstrumentsProps) {
+  const { trace } = useSkin();
+  return (
+    <View style={styles.column}>
+      <View style={styles.gauge}>
+        <Gauge bpm={bpm} />
+      </View>
+      {trace && (
+        <View style={styles.trace}>
+          <Trace data={traceData} traceStyle={trace} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { flexGrow: 1, gap: spacing.sm },
+  gauge: { flex: 2, minHeight: 56 },
+  trace: { flex: 3, minHeight: 76 },
+});
