@@ -4,6 +4,7 @@ import { AppState } from 'react-native';
 import type { Device } from '../../src/services/device';
 import { createForegroundSubscriber } from '../device/appState';
 import { createKeepAwakeSetter } from '../device/keepAwake';
+import { subscribeToSpaceBar } from './spaceBar';
 
 function createLiveRegion(): HTMLElement {
   const region = document.createElement('div');
@@ -18,6 +19,7 @@ export function createBrowserDevice(): Device {
   const liveRegion = createLiveRegion();
   return {
     subscribeToForeground: createForegroundSubscriber(AppState),
+    subscribeToSpaceBar,
     setKeepAwake: createKeepAwakeSetter(KeepAwake),
     announceText: (text) => liveRegion.replaceChildren(text),
     openSettings: () => errAsync('settingsUnavailable'),

@@ -8,6 +8,8 @@ import { createKeepAwakeSetter } from '../device/keepAwake';
 export function createPhoneDevice(): Device {
   return {
     subscribeToForeground: createForegroundSubscriber(AppState),
+    // React Native has no global key events.
+    subscribeToSpaceBar: () => () => undefined,
     setKeepAwake: createKeepAwakeSetter(KeepAwake),
     announceText: (text) => AccessibilityInfo.announceForAccessibility(text),
     openSettings: () =>

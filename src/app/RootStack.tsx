@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { PermissionHelpSheet } from '../features/live/PermissionHelpSheet';
+import { UnitsSheet } from '../features/units/UnitsSheet';
 import { FocusBoundary } from './FocusBoundary';
 import type { RootStackParamList } from './routes';
 import { Tabs } from './Tabs';
@@ -18,6 +19,7 @@ export function RootStack() {
       <Stack.Screen name="Tabs" component={Tabs} />
       <Stack.Group screenOptions={SHEET_OPTIONS}>
         <Stack.Screen name="PermissionHelp" component={PermissionHelpSheet} />
+        <Stack.Screen name="Units" component={UnitsSheet} />
       </Stack.Group>
     </Stack.Navigator>
   );

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { StyleSheet } from 'react-native';
 import { LiveScreen } from '../features/live/LiveScreen';
+import { TapScreen } from '../features/tap/TapScreen';
 import { Surface } from '../ui/Surface';
 import type { TabParamList } from './routes';
 import { TabBar } from './TabBar';
@@ -30,6 +31,7 @@ export function Tabs() {
       tabBar={(props) => <TabBar {...props} />}
     >
       <Tab.Screen name="Live" component={LiveScreen} />
+      <Tab.Screen name="Tap" component={TapScreen} />
     </Tab.Navigator>
   );
 }

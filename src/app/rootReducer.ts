@@ -3,7 +3,14 @@ import { liveSlice } from '../features/live/liveSlice';
 import { metronomeSlice } from '../features/metronome/metronomeSlice';
 import { readingsSlice } from '../features/readings/readingsSlice';
 import { settingsSlice } from '../features/settings/settingsSlice';
+import { tapSlice } from '../features/tap/tapSlice';
 
-export const rootReducer = combineSlices(liveSlice, metronomeSlice, readingsSlice, settingsSlice);
+export const rootReducer = combineSlices(
+  liveSlice,
+  metronomeSlice,
+  readingsSlice,
+  settingsSlice,
+  tapSlice,
+);
 
 export type RootState = ReturnType<typeof rootReducer>;

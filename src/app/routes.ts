@@ -12,6 +12,8 @@ export type RootStackParamList = {
   Saved: undefined;
   Settings: undefined;
   PermissionHelp: undefined;
+  /** `readingId` is the saved reading that `bpm` comes from, if any. */
+  Units: { bpm: number; readingId?: string };
 };
 
 export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<

@@ -1,6 +1,7 @@
 import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 import { addLiveAnnouncementListener } from '../features/live/liveAnnouncements';
 import { addLiveCaptureListener } from '../features/live/liveCapture';
+import { addTapAnnouncementListener } from '../features/tap/tapAnnouncements';
 import type { Services } from '../services/services';
 import { addKeepAwakeListener } from './keepAwake';
 import { rootReducer, type RootState } from './rootReducer';
@@ -12,6 +13,7 @@ export function createAppStore(services: Services) {
   );
   addLiveCaptureListener(startListening);
   addLiveAnnouncementListener(startListening);
+  addTapAnnouncementListener(startListening);
   addKeepAwakeListener(startListening);
 
   return configureStore({

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Lamp } from './Lamp';
 import { spacing } from './metrics';
-import { Text } from './Text';
+import { ReservedText } from './ReservedText';
 
 interface StatusLineProps {
   testID: string;
@@ -11,22 +11,14 @@ interface StatusLineProps {
   longestText: string;
 }
 
-/** Has the width of `text`, word for word, without being findable as that text. */
-function reverseWords(text: string): string {
-  return text.replace(/\S+/g, (word) => [...word].reverse().join(''));
-}
-
 export function StatusLine({ testID, isActive, text, longestText }: StatusLineProps) {
   return (
     <View style={styles.row}>
       <Lamp state={isActive ? 'accent' : 'off'} />
       <View style={styles.textArea}>
-        <Text aria-hidden variant="label" style={styles.spacer}>
-          {reverseWords(longestText)}
-        </Text>
-        <Text testID={testID} variant="label" style={styles.text}>
+        <ReservedText testID={testID} variant="label" longestText={longestText}>
           {text}
-        </Text>
+        </ReservedText>
       </View>
     </View>
   );
@@ -34,7 +26,5 @@ export function StatusLine({ testID, isActive, text, longestText }: StatusLinePr
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingLeft: spacing.xs },
-  textArea: { flex: 1, justifyContent: 'center' },
-  spacer: { opacity: 0, userSelect: 'none' },
-  text: { position: 'absolute', left: 0, right: 0 },
+  textArea: { flex: 1 },
 });

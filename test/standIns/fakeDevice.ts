@@ -13,6 +13,10 @@ export class FakeDevice implements Device {
     return () => void this.foregroundListeners.delete(listener);
   }
 
+  subscribeToSpaceBar() {
+    return () => undefined;
+  }
+
   setKeepAwake(isEnabled: boolean) {
     this.isKeptAwake = isEnabled;
   }

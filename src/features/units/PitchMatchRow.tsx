@@ -1,0 +1,59 @@
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import Equal from 'lucide-react-native/icons/equal';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Icon } from '../../ui/Icon';
+import { spacing } from '../../ui/metrics';
+import { Text } from '../../ui/Text';
+import { formatBpm, type Reading } from '../readings/reading';
+import type { PitchChange, PitchedTrack } from './pitchMatching';
+
+const ICON_BY_DIRECTION = { faster: ArrowUp, slower: ArrowDown, unchanged: Equal };
+const MIN_LABEL_WIDTH = 110;
+
+function getDirection(percent: number): keyof typeof ICON_BY_DIRECTION {
+  if (percent === 0) return 'unchanged';
+  return percent > 0 ? 'faster' : 'slower';
+}
+
+interface PitchMatchRowProps {
+  reading: Reading;
+  change: PitchChange;
+  pitchedTrack: PitchedTrack;
+}
+
+export function PitchMatchRow({ reading, change, pitchedTrack }: PitchMatchRowProps) {
+  const { t } = useTranslation();
+  const flexBasis = MIN_LABEL_WIDTH * useWindowDimensions().fontScale;
+  const direction = getDirection(change.percent);
+  const name = reading.label || t('units.title', { value: formatBpm(reading.bpm) });
+  const instruction = t(`units.pitch.instructions.${direction}`, {
+    from: formatBpm(change.fromBpm),
+    to: formatBpm(change.toBpm),
+  });
+  return (
+    <View testID="units-match" accessible style={styles.match}>
+      <View style={styles.row}>
+        <Text variant="label" style={[styles.name, { flexBasis }]}>
+          {t(`units.pitch.${pitchedTrack}.rowTitle`, { name })}
+        </Text>
+        <View style={styles.row}>
+          <Icon glyph={ICON_BY_DIRECTION[direction]} size={18} tone="accent" />
+          <Text variant="heading" tone="accent">
+            {t(`units.pitch.percent.${direction}`, { value: Math.abs(change.percent).toFixed(1) })}
+          </Text>
+        </View>
+      </View>
+      <Text variant="caption" tone="muted">
+        {t(`units.pitch.multiples.${change.multiple}`, { instruction })}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  match: { paddingVertical: spacing.xs },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.xs },
+  name: { flexGrow: 1, flexShrink: 1, minWidth: 0 },
+});
