@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { PermissionHelpSheet } from '../features/live/PermissionHelpSheet';
+import { SettingsScreen } from '../features/settings/SettingsScreen';
 import { UnitsSheet } from '../features/units/UnitsSheet';
 import { FocusBoundary } from './FocusBoundary';
 import type { RootStackParamList } from './routes';
@@ -17,6 +18,7 @@ export function RootStack() {
       screenLayout={({ children }) => <FocusBoundary>{children}</FocusBoundary>}
     >
       <Stack.Screen name="Tabs" component={Tabs} />
+      <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Group screenOptions={SHEET_OPTIONS}>
         <Stack.Screen name="PermissionHelp" component={PermissionHelpSheet} />
         <Stack.Screen name="Units" component={UnitsSheet} />

@@ -1,5 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { StyleSheet } from 'react-native';
+import { BannerSlot } from '../features/ads/BannerSlot';
+import { InteractionBoundary } from '../features/ads/InteractionBoundary';
 import { LiveScreen } from '../features/live/LiveScreen';
 import { TapScreen } from '../features/tap/TapScreen';
 import { Surface } from '../ui/Surface';
@@ -18,17 +20,24 @@ export function Tabs() {
       screenOptions={{ headerShown: false, sceneStyle: styles.scene }}
       // One backdrop and one header behind all tabs, so that the texture has no seam.
       layout={({ state, children }) => (
-        <Surface name="screen" style={styles.fill}>
-          <TabHeader tabName={state.routes[state.index].name} />
-          {children}
-        </Surface>
+        <InteractionBoundary>
+          <Surface name="screen" style={styles.fill}>
+            <TabHeader tabName={state.routes[state.index].name} />
+            {children}
+          </Surface>
+        </InteractionBoundary>
       )}
       screenLayout={({ children }) => (
         <TabColumn role="main" style={styles.fill}>
           {children}
         </TabColumn>
       )}
-      tabBar={(props) => <TabBar {...props} />}
+      tabBar={(props) => (
+        <>
+          <BannerSlot openTab={props.state.routes[props.state.index].name as keyof TabParamList} />
+          <TabBar {...props} />
+        </>
+      )}
     >
       <Tab.Screen name="Live" component={LiveScreen} />
       <Tab.Screen name="Tap" component={TapScreen} />

@@ -27,8 +27,11 @@ export interface Banner {
 /** The app stores the consent choice in its preferences and passes it to each consent call. */
 export interface AdService {
   getConsentStatus(storedChoice: ConsentChoice | null): ResultAsync<ConsentStatus, 'unavailable'>;
-  /** Settles when the form closes. */
-  showConsentForm(storedChoice: ConsentChoice | null): ResultAsync<ConsentChoice, ConsentFormError>;
+  /** Settles when the form closes. Aborting `signal` dismisses it. */
+  showConsentForm(
+    storedChoice: ConsentChoice | null,
+    signal?: AbortSignal,
+  ): ResultAsync<ConsentChoice, ConsentFormError>;
   /** Called only while the status is `obtained` or `notRequired`. */
   loadBanner(request: BannerRequest): ResultAsync<Banner, BannerError>;
   /** Reports when the device goes offline or online. Returns the function that unsubscribes. */

@@ -10,7 +10,7 @@ import { Surface } from './Surface';
 
 interface StackScreenProps {
   title: string;
-  onBack: () => void;
+  onBack?: () => void;
   headerActions?: ReactNode;
   /** Brings its own scroll view or list. */
   children?: ReactNode;
@@ -18,7 +18,7 @@ interface StackScreenProps {
 
 export function StackScreen({ title, onBack, headerActions, children }: StackScreenProps) {
   const { t } = useTranslation();
-  const backButton = (
+  const backButton = onBack && (
     <IconButton testID="go-back" icon={ArrowLeft} label={t('common.back')} onPress={onBack} />
   );
   return (

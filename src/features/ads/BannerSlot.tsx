@@ -1,0 +1,78 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useAppNavigation } from '../../app/hooks';
+import { TabColumn } from '../../app/TabColumn';
+import type { Banner, BannerTab } from '../../services/adService';
+import { Icon } from '../../ui/Icon';
+import { COMPACT_FONT_SCALE_LIMIT, spacing } from '../../ui/metrics';
+import { Surface, useToneColor } from '../../ui/Surface';
+import { Text } from '../../ui/Text';
+import { Touchable } from '../../ui/Touchable';
+import { useValueWhenIdle } from './InteractionBoundary';
+import { useBanner } from './useBanner';
+
+function BannerLink({ banner: { headline, body, destination } }: { banner: Banner }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const borderColor = useToneColor('muted');
+
+  function openDestination() {
+    if (destination === 'Saved' || destination === 'Settings') navigation.navigate(destination);
+    else navigation.navigate('Tabs', { screen: destination });
+  }
+
+  return (
+    <Touchable
+      testID="ad-banner"
+      aria-label={t('ads.spokenBanner', { headline, body })}
+      onPress={openDestination}
+      style={styles.banner}
+    >
+      <Text
+        variant="caption"
+        tone="muted"
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+        style={[styles.badge, { borderColor }]}
+      >
+        {t('ads.badge')}
+      </Text>
+      <View style={styles.message}>
+        <Text variant="label" maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}>
+          {headline}
+        </Text>
+        <Text variant="caption" tone="muted" maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}>
+          {body}
+        </Text>
+      </View>
+      <Icon glyph={ChevronRight} size={18} tone="muted" />
+    </Touchable>
+  );
+}
+
+/** Takes its own height from the layout, so it covers nothing. Without a banner it has no height. */
+export function BannerSlot({ openTab }: { openTab: BannerTab }) {
+  const { t } = useTranslation();
+  // Every change of banner can move the controls above it.
+  const banner = useValueWhenIdle(useBanner(openTab));
+  if (!banner) return null;
+  return (
+    <Surface name="tabBar" testID="ad-slot" role="complementary" aria-label={t('ads.slot')}>
+      <TabColumn>
+        <BannerLink banner={banner} />
+      </TabColumn>
+    </Surface>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
+  },
+  badge: { borderWidth: 1, paddingHorizontal: spacing.xs },
+  message: { flex: 1 },
+});

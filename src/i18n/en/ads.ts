@@ -1,0 +1,30 @@
+export const ads = {
+  badge: 'Ad',
+  slot: 'Advertisement',
+  spokenBanner: 'Ad: {{headline}}. {{body}}',
+  consent: {
+    title: 'Ads and privacy',
+    question: 'May ads match the tab you have open?',
+    explanation:
+      'The app shows one small banner. If you reject, you see the same ads as everyone else.',
+    noTracking: 'Ads are picked on this device. You are not tracked, and nothing is sent anywhere.',
+    noAudio: 'The microphone and your readings are never used for ads.',
+    reversible: 'You can change your mind at any time in Settings.',
+    accept: 'Accept',
+    reject: 'Reject',
+    manage: 'Manage',
+    save: 'Save choice',
+    optional: 'Your choice',
+    matching: 'Match ads to the open tab',
+    matchingDescription: 'Uses only whether Live, Tap or Metronome is open. No history is kept.',
+    essential: 'Always on',
+    storage: 'Your answer is stored on this device, so that you are asked only once.',
+  },
+  houseBanners: {
+    skins: { headline: 'Try another look', body: 'Four skins, all included' },
+    csvFile: { headline: 'Take tempos along', body: 'Your list as a CSV file' },
+    setList: { headline: 'Build a set list', body: 'Keep each song’s tempo' },
+    speedUp: { headline: 'Work up to speed', body: 'A click that gets faster' },
+    detect: { headline: 'Match a recording', body: 'Get its tempo in seconds' },
+  },
+} as const;
