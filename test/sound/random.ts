@@ -13,14 +13,22 @@ export interface Random {
   fork(): Random;
 }
 
-// A linear congruential generator's first values are nearly equal for neighbouring seeds.
-const DISCARDED_VALUE_COUNT = 4;
 const SEED_LIMIT = 2 ** 31;
+const HASH_MULTIPLIER = 0x9e3779b1;
+const HASH_ROUND_COUNT = 3;
+
+/** Unhashed, neighbouring seeds give a linear congruential generator correlated sequences. */
+function hashSeed(seed: number): number {
+  let hash = seed;
+  for (let round = 0; round < HASH_ROUND_COUNT; round++) {
+    hash = Math.imul(hash ^ (hash >>> 16), HASH_MULTIPLIER);
+  }
+  return hash >>> 0;
+}
 
 /** Creates a reproducible random source. `seed` is a non-negative integer. */
 export function createRandom(seed: number): Random {
-  const source = randomLcg(seed);
-  for (let index = 0; index < DISCARDED_VALUE_COUNT; index++) source();
+  const source = randomLcg(hashSeed(seed));
   const standardNormal = randomNormal.source(source)();
 
   const uniform = (min: number, max: number) => min + (max - min) * source();
