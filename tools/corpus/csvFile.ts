@@ -18,13 +18,30 @@ export const numberCell = v.pipe(
 );
 
 function parseCsv<Columns extends v.ObjectEntries>(text: string, columns: Columns): Row<Columns>[] {
-  const { data } = Papa.parse(text, { header: true, skipEmptyLines: 'greedy' });
+  // Papa Parse expects one kind of line ending; a list that was appended to may have two.
+  const { data, errors, meta } = Papa.parse(text.replace(/\r\n?/g, '\n'), {
+    header: true,
+    skipEmptyLines: 'greedy',
+    transformHeader: (name) => name.trim().toLowerCase(),
+    transform: (cell) => cell.trim(),
+  });
+  // An unclosed quote would silently swallow all following rows.
+  const quoteError = errors.find(({ type }) => type === 'Quotes');
+  if (quoteError) throw new Error(quoteError.message);
+
+  const missingNames = Object.keys(columns).filter((name) => !meta.fields?.includes(name));
+  if (missingNames.length > 0) {
+    throw new Error(
+      `Columns missing from the first row: ${missingNames.join(', ')}. Expected UTF-8 CSV that starts with its header`,
+    );
+  }
+
   const schema = v.object(columns, 'is missing');
   return data.map((row, index) => {
     const result = v.safeParse(schema, row);
     if (result.success) return result.output;
     const [issue] = result.issues;
-    throw new Error(`row ${index + 2}: column "${v.getDotPath(issue)}" ${issue.message}`);
+    throw new Error(`Data row ${index + 1}: column "${v.getDotPath(issue)}" ${issue.message}`);
   });
 }
 
