@@ -11,12 +11,6 @@ export interface WorkerJob<Task> {
   label: string;
 }
 
-function eraseProgressBar(): void {
-  if (!process.stderr.isTTY) return;
-  process.stderr.cursorTo(0);
-  process.stderr.clearLine(0);
-}
-
 /** Runs the tasks on all cores and yields each outcome, in task order, as soon as it is known. */
 export async function* streamFromWorkers<Task, Result>({
   workerPath,
@@ -33,22 +27,21 @@ export async function* streamFromWorkers<Task, Result>({
   const progressBar = new SingleBar({
     format: `${label} [{bar}] {value}/{total}`,
     clearOnComplete: true,
-    forceRedraw: true,
     // Leaves the terminal's wrapping mode alone, so that Ctrl+C cannot leave it changed.
     linewrap: true,
   });
 
-  progressBar.start(tasks.length, 0);
+  let finishedCount = 0;
   const pendingOutcomes = tasks.map((task) =>
-    Promise.allSettled([pool.run(task)]).finally(() => progressBar.increment()),
+    Promise.allSettled([pool.run(task)]).finally(() => progressBar.update(++finishedCount)),
   );
   try {
     for (const pendingOutcome of pendingOutcomes) {
+      progressBar.start(tasks.length, finishedCount);
       const [outcome] = await pendingOutcome;
-      // The caller may print to the same terminal.
-      eraseProgressBar();
+      // Erases the bar, because the caller may print to the same terminal.
+      progressBar.stop();
       yield outcome;
-      if (process.stderr.isTTY) progressBar.render();
     }
   } finally {
     progressBar.stop();

@@ -1,10 +1,8 @@
+import { PREFERRED_FRAME_LENGTH } from '../../src/services/audioInput';
 import { createTempoDetector } from '../../src/tempo/tempoDetector';
 import type { TempoEstimate } from '../../src/tempo/tempoEstimate';
 import { splitIntoFrames } from '../../test/sound/signal';
 import type { MonoAudio } from '../corpus/audioFile';
-
-/** The number of samples that the microphone delivers at a time. */
-export const FRAME_LENGTH = 1024;
 
 /** Streams `audio` through a new detector and returns every estimate. */
 export function streamAudio(
@@ -13,7 +11,7 @@ export function streamAudio(
 ): TempoEstimate[] {
   const estimates: TempoEstimate[] = [];
   const detector = createDetector((estimate) => estimates.push(estimate));
-  for (const frame of splitIntoFrames(samples, FRAME_LENGTH)) {
+  for (const frame of splitIntoFrames(samples, PREFERRED_FRAME_LENGTH)) {
     detector.processFrame(frame, sampleRate);
   }
   return estimates;
