@@ -1,85 +1,89 @@
-import { err, ok, ResultAsync } from 'neverthrow';
-import type { AudioManager, AudioRecorder } from 'react-native-audio-api';
-import {
-  PREFERRED_FRAME_LENGTH,
-  PREFERRED_SAMPLE_RATE,
-  type AudioInput,
-  type AudioInputError,
-  type Capture,
-  type CaptureListener,
+import { err, ok, ResultAsync, type Result } from 'neverthrow';
+import type { AudioManager } from 'react-native-audio-api';
+import type {
+  AudioInput,
+  AudioInputError,
+  Capture,
+  CaptureListener,
 } from '../../src/services/audioInput';
 import type { AudioSession } from './audioSession';
-import { createSampleRateMonitor } from './sampleRateMonitor';
+import { createMonitoredRecorder, type Recorder } from './monitoredRecorder';
+
+type InputManager = Pick<
+  typeof AudioManager,
+  | 'checkRecordingPermissions'
+  | 'requestRecordingPermissions'
+  | 'setAudioSessionActivity'
+  | 'getDevicesInfo'
+>;
 
 interface PhoneAudioDependencies {
-  audioManager: Pick<typeof AudioManager, 'requestRecordingPermissions'>;
+  audioManager: InputManager;
   audioSession: AudioSession;
-  recorder: AudioRecorder;
+  recorder: Recorder;
 }
 
-const FRAME_OPTIONS = {
-  sampleRate: PREFERRED_SAMPLE_RATE,
-  bufferLength: PREFERRED_FRAME_LENGTH,
-  channelCount: 1,
-};
+const BUSY_MESSAGE_PREFIXES = [
+  // iOS refuses to activate the session during a call, or while Siri listens.
+  '[InsufficientPriority]',
+  '[SiriIsRecording]',
+  // Android 9 and older open a second input but refuse to start it. Later ones deliver silence.
+  'Failed to start stream',
+];
+
+async function requestRecordingPermission(audioManager: InputManager): Promise<boolean> {
+  // Android's request can pause the activity even when permission is already granted.
+  if ((await audioManager.checkRecordingPermissions()) === 'Granted') return true;
+  // Its check says Denied when asking again is still possible, so only the request is final.
+  return (await audioManager.requestRecordingPermissions()) === 'Granted';
+}
+
+async function classifyStartFailure(
+  audioManager: InputManager,
+  exception: unknown,
+): Promise<AudioInputError> {
+  const message = exception instanceof Error ? exception.message : '';
+  if (BUSY_MESSAGE_PREFIXES.some((prefix) => message.startsWith(prefix))) return 'microphoneBusy';
+  // No message of the library tells a missing microphone from any other failure.
+  return audioManager.getDevicesInfo().then(
+    ({ availableInputs }) => (availableInputs.length === 0 ? 'noMicrophone' : 'captureFailed'),
+    () => 'captureFailed',
+  );
+}
 
 async function openMicrophone(
-  { audioSession, recorder }: PhoneAudioDependencies,
+  { audioManager, audioSession, recorder }: PhoneAudioDependencies,
   listener: CaptureListener,
-): Promise<Capture> {
+): Promise<Result<Capture, AudioInputError>> {
   const releaseSession = audioSession.acquire('recording', listener.onInterruption);
-  let pendingRestart = Promise.resolve();
-
-  async function startRecorder() {
-    const hasRateMismatch = createSampleRateMonitor();
-    recorder.onError(() => listener.onError('captureFailed'));
-    recorder.onAudioReady(FRAME_OPTIONS, ({ buffer }) => {
-      listener.onFrame(buffer.getChannelData(0), buffer.sampleRate);
-      if (hasRateMismatch(buffer.duration * 1000, performance.now())) {
-        pendingRestart = restartRecorder().catch(() => listener.onError('captureFailed'));
-      }
-    });
-    const result = await recorder.start();
-    if (result.status === 'error') throw new Error(result.message);
-  }
-
-  async function stopRecorder() {
-    recorder.clearOnAudioReady();
-    recorder.clearOnError();
-    await recorder.stop();
-  }
-
-  // Android reopens a changed input without preparing its resampler again.
-  async function restartRecorder() {
-    await stopRecorder();
-    listener.onDiscontinuity();
-    await startRecorder();
-  }
+  const monitoredRecorder = createMonitoredRecorder(recorder, listener);
 
   async function stop() {
-    await Promise.allSettled([pendingRestart.then(stopRecorder)]);
+    await monitoredRecorder.stop();
     releaseSession();
   }
 
   try {
-    await startRecorder();
+    // iOS queues this behind the session's options. `recorder.start` runs on another thread, and
+    // could activate the session in the playback category, which has no input.
+    await audioManager.setAudioSessionActivity(true);
+    await monitoredRecorder.start();
+    return ok({ stop });
   } catch (exception) {
+    // iOS lists inputs only in a recording category, so this precedes the release.
+    const error = await classifyStartFailure(audioManager, exception);
     await stop();
-    throw exception;
+    return err(error);
   }
-  return { stop };
 }
 
 export function createPhoneAudioInput(dependencies: PhoneAudioDependencies): AudioInput {
-  const toCaptureFailure = (): AudioInputError => 'captureFailed';
   return {
-    // After "don't ask again" Android's check says Undetermined; only the request is reliable.
     requestPermission: () =>
       ResultAsync.fromPromise(
-        dependencies.audioManager.requestRecordingPermissions(),
-        toCaptureFailure,
-      ).andThen((status) => (status === 'Granted' ? ok() : err('permissionDenied' as const))),
-    startCapture: (listener) =>
-      ResultAsync.fromPromise(openMicrophone(dependencies, listener), toCaptureFailure),
+        requestRecordingPermission(dependencies.audioManager),
+        (): AudioInputError => 'captureFailed',
+      ).andThen((isGranted) => (isGranted ? ok() : err('permissionDenied' as const))),
+    startCapture: (listener) => new ResultAsync(openMicrophone(dependencies, listener)),
   };
 }
