@@ -1,5 +1,8 @@
 import { startApp } from '../src/app/startApp';
 import { createBrowserAppProps } from './browser/browserAppProps';
+import { registerServiceWorker } from './browser/serviceWorker';
+
+if (!__DEV__) registerServiceWorker();
 
 const appProps = createBrowserAppProps();
 const demoTempo = new URLSearchParams(location.search).get('demo');

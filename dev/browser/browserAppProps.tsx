@@ -4,6 +4,7 @@ import { createBrowserAudioInput } from './browserAudioInput';
 import { createBrowserDevice } from './browserDevice';
 import { historyLinking } from './historyLinking';
 import { KeyboardNavigation } from './KeyboardNavigation';
+import { PageTheme } from './PageTheme';
 
 export function createBrowserAppProps(): AppProps {
   const { adService, consentForm } = createLocalAds();
@@ -17,6 +18,7 @@ export function createBrowserAppProps(): AppProps {
     children: (
       <>
         <KeyboardNavigation />
+        <PageTheme />
         {consentForm}
       </>
     ),
