@@ -2,6 +2,9 @@ import type { AppProps } from '../../src/app/App';
 import { createLocalAds } from '../ads/localAds';
 import { createBrowserAudioInput } from './browserAudioInput';
 import { createBrowserDevice } from './browserDevice';
+import { createBrowserFileStore } from './browserFileStore';
+import { createBrowserFileTransfer } from './browserFileTransfer';
+import { createBrowserUuid } from './browserUuid';
 import { historyLinking } from './historyLinking';
 import { KeyboardNavigation } from './KeyboardNavigation';
 import { PageTheme } from './PageTheme';
@@ -13,6 +16,9 @@ export function createBrowserAppProps(): AppProps {
       adService,
       audioInput: createBrowserAudioInput(),
       device: createBrowserDevice(),
+      fileStore: createBrowserFileStore(),
+      fileTransfer: createBrowserFileTransfer(),
+      createUuid: createBrowserUuid,
     },
     linking: historyLinking,
     children: (

@@ -1,3 +1,7 @@
+import { randomUUID } from 'expo-crypto';
+import * as DocumentPicker from 'expo-document-picker';
+import { File, Paths } from 'expo-file-system';
+import * as Sharing from 'expo-sharing';
 import { AudioManager, AudioRecorder } from 'react-native-audio-api';
 import type { AppProps } from '../../src/app/App';
 import { Platform } from 'react-native';
@@ -5,6 +9,8 @@ import { createLocalAds } from '../ads/localAds';
 import { createAudioSession } from './audioSession';
 import { createPhoneAudioInput } from './phoneAudioInput';
 import { createPhoneDevice } from './phoneDevice';
+import { createPhoneFileStore } from './phoneFileStore';
+import { createPhoneFileTransfer } from './phoneFileTransfer';
 
 export function createPhoneAppProps(): AppProps {
   const audioSession = createAudioSession(AudioManager, Platform.OS);
@@ -18,6 +24,14 @@ export function createPhoneAppProps(): AppProps {
         recorder: new AudioRecorder(),
       }),
       device: createPhoneDevice(),
+      fileStore: createPhoneFileStore(File, Paths.document),
+      fileTransfer: createPhoneFileTransfer({
+        FileClass: File,
+        cacheDirectory: Paths.cache,
+        sharing: Sharing,
+        documentPicker: DocumentPicker,
+      }),
+      createUuid: randomUUID,
     },
     children: consentForm,
   };

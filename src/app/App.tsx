@@ -3,6 +3,7 @@ import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
+import { startPersistence } from '../features/persistence/startPersistence';
 import { i18n } from '../i18n/i18n';
 import type { Services } from '../services/services';
 import { ServicesContext } from '../services/ServicesContext';
@@ -17,6 +18,7 @@ export interface AppProps extends SkinnedRootProps {
 export function App({ services, ...rootProps }: AppProps) {
   const [store] = useState(() => createAppStore(services));
 
+  useEffect(() => startPersistence(store, services), [services, store]);
   useEffect(
     () =>
       services.device.subscribeToForeground((isForeground) =>

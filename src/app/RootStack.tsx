@@ -1,5 +1,11 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { PermissionHelpSheet } from '../features/live/PermissionHelpSheet';
+import { StorageNoticeLayout } from '../features/persistence/StorageNoticeLayout';
+import { ClearReadingsSheet } from '../features/readings/ClearReadingsSheet';
+import { EditReadingSheet } from '../features/readings/EditReadingSheet';
+import { LabelReadingSheet } from '../features/readings/LabelReadingSheet';
+import { SavedScreen } from '../features/readings/SavedScreen';
+import { TransferReportSheet } from '../features/readings/TransferReportSheet';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
 import { UnitsSheet } from '../features/units/UnitsSheet';
 import { FocusBoundary } from './FocusBoundary';
@@ -15,12 +21,24 @@ export function RootStack() {
   return (
     <Stack.Navigator
       screenOptions={{ headerShown: false }}
-      screenLayout={({ children }) => <FocusBoundary>{children}</FocusBoundary>}
+      screenLayout={({ children }) => (
+        <FocusBoundary>
+          <StorageNoticeLayout>{children}</StorageNoticeLayout>
+        </FocusBoundary>
+      )}
     >
       <Stack.Screen name="Tabs" component={Tabs} />
+      <Stack.Screen name="Saved" component={SavedScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
-      <Stack.Group screenOptions={SHEET_OPTIONS}>
+      <Stack.Group
+        screenOptions={SHEET_OPTIONS}
+        screenLayout={({ children }) => <FocusBoundary>{children}</FocusBoundary>}
+      >
         <Stack.Screen name="PermissionHelp" component={PermissionHelpSheet} />
+        <Stack.Screen name="LabelReading" component={LabelReadingSheet} />
+        <Stack.Screen name="EditReading" component={EditReadingSheet} />
+        <Stack.Screen name="ClearReadings" component={ClearReadingsSheet} />
+        <Stack.Screen name="TransferReport" component={TransferReportSheet} />
         <Stack.Screen name="Units" component={UnitsSheet} />
       </Stack.Group>
     </Stack.Navigator>

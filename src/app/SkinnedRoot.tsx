@@ -8,6 +8,7 @@ import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useMemo, type ReactNode } from 'react';
+import { selectIsLoading } from '../features/persistence/persistenceSlice';
 import { selectSkinId } from '../features/settings/settingsSlice';
 import type { Skin } from '../skins/skin';
 import { SkinContext } from '../skins/SkinContext';
@@ -40,7 +41,10 @@ export function SkinnedRoot({ linking, children }: SkinnedRootProps) {
   const skin = skins[useAppSelector(selectSkinId)];
   const theme = useMemo(() => createNavigationTheme(skin), [skin]);
   const [areFontsLoaded, fontError] = useFonts(FONTS);
+  const arePreferencesLoading = useAppSelector((state) => selectIsLoading(state, 'preferences'));
 
+  // The splash screen stays, so that the first frame has the saved skin.
+  if (arePreferencesLoading) return null;
   // After a font error the app is still usable in the system font.
   if (!areFontsLoaded && !fontError) return null;
 

@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { TransferReport } from '../features/readings/csv/transferReport';
 
 export type TabParamList = {
   Live: undefined;
@@ -12,6 +13,10 @@ export type RootStackParamList = {
   Saved: undefined;
   Settings: undefined;
   PermissionHelp: undefined;
+  LabelReading: { readingId: string };
+  EditReading: { readingId: string };
+  ClearReadings: undefined;
+  TransferReport: TransferReport;
   /** `readingId` is the saved reading that `bpm` comes from, if any. */
   Units: { bpm: number; readingId?: string };
 };

@@ -1,6 +1,8 @@
 import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 import { addLiveAnnouncementListener } from '../features/live/liveAnnouncements';
 import { addLiveCaptureListener } from '../features/live/liveCapture';
+import { addStorageNoticeListener } from '../features/persistence/noticeAnnouncements';
+import { addUndoTimeoutListener } from '../features/readings/undoTimeout';
 import { addTapAnnouncementListener } from '../features/tap/tapAnnouncements';
 import type { Services } from '../services/services';
 import { addKeepAwakeListener } from './keepAwake';
@@ -14,6 +16,8 @@ export function createAppStore(services: Services) {
   addLiveCaptureListener(startListening);
   addLiveAnnouncementListener(startListening);
   addTapAnnouncementListener(startListening);
+  addUndoTimeoutListener(startListening);
+  addStorageNoticeListener(startListening);
   addKeepAwakeListener(startListening);
 
   return configureStore({

@@ -1,17 +1,25 @@
-export const READING_SOURCES = ['live', 'tap'] as const;
+import { descending } from 'd3-array';
+import * as v from 'valibot';
+import { MAX_BPM, MIN_BPM } from '../../tempo/tempoRange';
 
-export interface Reading {
-  /** A UUID. */
-  id: string;
+export const readingSchema = v.object({
+  id: v.pipe(v.string(), v.uuid()),
   /** Rounded to one decimal place. */
-  bpm: number;
-  source: (typeof READING_SOURCES)[number];
-  /** From 0 to 1; null for a tapped tempo. */
-  confidence: number | null;
-  label: string;
+  bpm: v.pipe(v.number(), v.minValue(MIN_BPM), v.maxValue(MAX_BPM)),
+  source: v.picklist(['live', 'tap']),
+  /** Null for a tapped tempo. */
+  confidence: v.nullable(v.pipe(v.number(), v.minValue(0), v.maxValue(1))),
+  /** Its length is limited on entry only: a later Unicode version may count it differently. */
+  label: v.string(),
   /** As `Date.prototype.toISOString` writes it, so that string order is time order. */
-  createdAt: string;
-}
+  createdAt: v.pipe(
+    v.string(),
+    v.isoTimestamp(),
+    v.check((timestamp) => !Number.isNaN(Date.parse(timestamp))),
+  ),
+});
+
+export type Reading = v.InferOutput<typeof readingSchema>;
 
 export function roundBpm(bpm: number): number {
   return Number(formatBpm(bpm));
@@ -19,4 +27,9 @@ export function roundBpm(bpm: number): number {
 
 export function formatBpm(bpm: number): string {
   return bpm.toFixed(1);
+}
+
+/** Stable: readings with the same timestamp keep their order. */
+export function sortNewestFirst(readings: readonly Reading[]): Reading[] {
+  return [...readings].sort((first, second) => descending(first.createdAt, second.createdAt));
 }

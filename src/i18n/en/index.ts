@@ -2,7 +2,9 @@ import { ads } from './ads';
 import { common } from './common';
 import { live } from './live';
 import { metronome } from './metronome';
+import { readings } from './readings';
 import { settings } from './settings';
+import { storage } from './storage';
 import { tap } from './tap';
 import { units } from './units';
 
@@ -11,7 +13,9 @@ export const en = {
   common,
   live,
   metronome,
+  readings,
   settings,
+  storage,
   tap,
   units,
 } as const;

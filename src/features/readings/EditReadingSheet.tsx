@@ -1,0 +1,78 @@
+import Trash from 'lucide-react-native/icons/trash';
+import { useTranslation } from 'react-i18next';
+import { useAppDispatch, useAppNavigation } from '../../app/hooks';
+import type { RootScreenProps } from '../../app/routes';
+import { Button } from '../../ui/Button';
+import { ButtonRow } from '../../ui/ButtonRow';
+import { Sheet } from '../../ui/Sheet';
+import { useSendToMetronome } from '../metronome/useSendToMetronome';
+import { LabelField } from './LabelField';
+import { formatBpm, type Reading } from './reading';
+import { ReadingLookup } from './ReadingLookup';
+import { ReadingOrigin } from './ReadingOrigin';
+import { readingDeleted } from './readingsSlice';
+import { useLabelDraft } from './useLabelDraft';
+
+function EditForm({ reading }: { reading: Reading }) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const sendToMetronome = useSendToMetronome();
+  const draft = useLabelDraft(reading);
+
+  function deleteReading() {
+    // Undo then restores the label as typed.
+    draft.commitText();
+    navigation.goBack();
+    dispatch(readingDeleted(reading.id));
+  }
+
+  return (
+    <Sheet
+      testID="edit-sheet"
+      title={t('readings.tempo', { bpm: formatBpm(reading.bpm) })}
+      onDismiss={navigation.goBack}
+      footer={
+        <ButtonRow>
+          <Button
+            testID="reading-delete"
+            icon={Trash}
+            tone="danger"
+            label={t('readings.delete')}
+            onPress={deleteReading}
+          />
+          <Button
+            testID="label-done"
+            variant="primary"
+            label={t('common.done')}
+            onPress={navigation.goBack}
+          />
+        </ButtonRow>
+      }
+    >
+      <ReadingOrigin reading={reading} />
+      {/* A labelled reading is mostly opened for the buttons, which a keyboard would push away. */}
+      <LabelField draft={draft} autoFocus={reading.label === ''} onSubmit={navigation.goBack} />
+      <ButtonRow>
+        <Button
+          testID="reading-send"
+          label={t('common.sendToMetronome')}
+          onPress={() => sendToMetronome(reading.bpm)}
+        />
+        <Button
+          testID="reading-units"
+          label={t('readings.units')}
+          onPress={() => navigation.navigate('Units', { bpm: reading.bpm, readingId: reading.id })}
+        />
+      </ButtonRow>
+    </Sheet>
+  );
+}
+
+export function EditReadingSheet({ route }: RootScreenProps<'EditReading'>) {
+  return (
+    <ReadingLookup readingId={route.params.readingId}>
+      {(reading) => <EditForm key={reading.id} reading={reading} />}
+    </ReadingLookup>
+  );
+}
