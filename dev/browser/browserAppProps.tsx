@@ -1,10 +1,12 @@
 import type { AppProps } from '../../src/app/App';
 import { createLocalAds } from '../ads/localAds';
+import { createBrowserClickPlayer } from '../click/browserClickPlayer';
 import { createBrowserAudioInput } from './browserAudioInput';
 import { createBrowserDevice } from './browserDevice';
 import { createBrowserFileStore } from './browserFileStore';
 import { createBrowserFileTransfer } from './browserFileTransfer';
 import { createBrowserUuid } from './browserUuid';
+import { browserVibrator } from './browserVibrator';
 import { historyLinking } from './historyLinking';
 import { KeyboardNavigation } from './KeyboardNavigation';
 import { PageTheme } from './PageTheme';
@@ -15,6 +17,8 @@ export function createBrowserAppProps(): AppProps {
     services: {
       adService,
       audioInput: createBrowserAudioInput(),
+      clickPlayer: createBrowserClickPlayer(),
+      vibrator: browserVibrator,
       device: createBrowserDevice(),
       fileStore: createBrowserFileStore(),
       fileTransfer: createBrowserFileTransfer(),

@@ -6,11 +6,13 @@ import { AudioManager, AudioRecorder } from 'react-native-audio-api';
 import type { AppProps } from '../../src/app/App';
 import { Platform } from 'react-native';
 import { createLocalAds } from '../ads/localAds';
+import { createPhoneClickPlayer } from '../click/phoneClickPlayer';
 import { createAudioSession } from './audioSession';
 import { createPhoneAudioInput } from './phoneAudioInput';
 import { createPhoneDevice } from './phoneDevice';
 import { createPhoneFileStore } from './phoneFileStore';
 import { createPhoneFileTransfer } from './phoneFileTransfer';
+import { phoneVibrator } from './phoneVibrator';
 
 export function createPhoneAppProps(): AppProps {
   const audioSession = createAudioSession(AudioManager, Platform.OS);
@@ -23,6 +25,8 @@ export function createPhoneAppProps(): AppProps {
         audioSession,
         recorder: new AudioRecorder(),
       }),
+      clickPlayer: createPhoneClickPlayer(audioSession),
+      vibrator: phoneVibrator,
       device: createPhoneDevice(),
       fileStore: createPhoneFileStore(File, Paths.document),
       fileTransfer: createPhoneFileTransfer({

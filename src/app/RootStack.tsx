@@ -1,5 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { PermissionHelpSheet } from '../features/live/PermissionHelpSheet';
+import { PracticeSheet } from '../features/metronome/PracticeSheet';
+import { TempoEntrySheet } from '../features/metronome/TempoEntrySheet';
 import { StorageNoticeLayout } from '../features/persistence/StorageNoticeLayout';
 import { ClearReadingsSheet } from '../features/readings/ClearReadingsSheet';
 import { EditReadingSheet } from '../features/readings/EditReadingSheet';
@@ -35,6 +37,8 @@ export function RootStack() {
         screenLayout={({ children }) => <FocusBoundary>{children}</FocusBoundary>}
       >
         <Stack.Screen name="PermissionHelp" component={PermissionHelpSheet} />
+        <Stack.Screen name="Practice" component={PracticeSheet} />
+        <Stack.Screen name="TempoEntry" component={TempoEntrySheet} />
         <Stack.Screen name="LabelReading" component={LabelReadingSheet} />
         <Stack.Screen name="EditReading" component={EditReadingSheet} />
         <Stack.Screen name="ClearReadings" component={ClearReadingsSheet} />

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { BannerSlot } from '../features/ads/BannerSlot';
 import { InteractionBoundary } from '../features/ads/InteractionBoundary';
 import { LiveScreen } from '../features/live/LiveScreen';
+import { MetronomeScreen } from '../features/metronome/MetronomeScreen';
 import { TapScreen } from '../features/tap/TapScreen';
 import { Surface } from '../ui/Surface';
 import type { TabParamList } from './routes';
@@ -41,6 +42,7 @@ export function Tabs() {
     >
       <Tab.Screen name="Live" component={LiveScreen} />
       <Tab.Screen name="Tap" component={TapScreen} />
+      <Tab.Screen name="Metronome" component={MetronomeScreen} />
     </Tab.Navigator>
   );
 }

@@ -13,6 +13,8 @@ export type RootStackParamList = {
   Saved: undefined;
   Settings: undefined;
   PermissionHelp: undefined;
+  Practice: undefined;
+  TempoEntry: undefined;
   LabelReading: { readingId: string };
   EditReading: { readingId: string };
   ClearReadings: undefined;

@@ -1,6 +1,7 @@
 import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 import { addLiveAnnouncementListener } from '../features/live/liveAnnouncements';
 import { addLiveCaptureListener } from '../features/live/liveCapture';
+import { addMetronomeListeners } from '../features/metronome/metronomeListeners';
 import { addStorageNoticeListener } from '../features/persistence/noticeAnnouncements';
 import { addUndoTimeoutListener } from '../features/readings/undoTimeout';
 import { addTapAnnouncementListener } from '../features/tap/tapAnnouncements';
@@ -18,6 +19,7 @@ export function createAppStore(services: Services) {
   addTapAnnouncementListener(startListening);
   addUndoTimeoutListener(startListening);
   addStorageNoticeListener(startListening);
+  addMetronomeListeners(startListening);
   addKeepAwakeListener(startListening);
 
   return configureStore({

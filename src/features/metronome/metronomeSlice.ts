@@ -25,17 +25,23 @@ export interface HeardBeat {
 export interface MetronomeState {
   settings: MetronomeSettings;
   isPlaying: boolean;
+  /** Increments at each Play, so that late replies to an earlier one can be ignored. */
+  playbackId: number;
   stopReason: StopReason | 'error' | null;
   /** The tempo that a running ramp has reached. `settings.bpm` keeps its start for the next run. */
   rampBpm: number | null;
+  /** The value of `rampBpm` when the click last stopped. */
+  stoppedRampBpm: number | null;
   beat: HeardBeat | null;
 }
 
 const initialState: MetronomeState = {
   settings: DEFAULT_METRONOME_SETTINGS,
   isPlaying: false,
+  playbackId: 0,
   stopReason: null,
   rampBpm: null,
+  stoppedRampBpm: null,
   beat: null,
 };
 
@@ -53,6 +59,7 @@ function stopPlaying(state: MetronomeState, reason: MetronomeState['stopReason']
   if (!state.isPlaying) return;
   state.isPlaying = false;
   state.stopReason = reason;
+  state.stoppedRampBpm = state.rampBpm;
   state.rampBpm = null;
   state.beat = null;
 }
@@ -92,7 +99,9 @@ export const metronomeSlice = createSlice({
   extraReducers: (builder) =>
     builder
       .addCase(clickRequested, (state) => {
+        if (state.isPlaying) return;
         state.isPlaying = true;
+        state.playbackId += 1;
         state.stopReason = null;
       })
       .addCase(listeningRequested, (state) => stopPlaying(state, 'stopped'))
