@@ -38,6 +38,15 @@ const hermesRules = {
         message: HERMES_MESSAGE,
       })),
     ],
+    'no-restricted-syntax': [
+      'error',
+      {
+        selector:
+          'ImportDeclaration[source.value="d3-array"] ImportSpecifier[imported.name=/^(median|quantile)$/]',
+        message:
+          'It builds a typed array from an iterator, which is empty on Hermes. Use quantileSorted.',
+      },
+    ],
     'no-restricted-properties': [
       'error',
       ...[
