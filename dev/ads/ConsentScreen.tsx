@@ -30,8 +30,18 @@ export function ConsentScreen({ storedChoice, onChoose, onDismiss }: ConsentForm
     >
       {/* A Modal is its own native root, so it needs its own provider. */}
       <SafeAreaProvider>
-        <StackScreen title={title} onBack={isManaging || storedChoice ? goBack : undefined}>
-          <ScrollView key={String(isManaging)} tabIndex={0} contentContainerStyle={styles.content}>
+        <StackScreen
+          role="none"
+          title={title}
+          onBack={isManaging || storedChoice ? goBack : undefined}
+        >
+          {/* The text takes the initial focus, so that no answer is preselected. */}
+          <ScrollView
+            key={String(isManaging)}
+            tabIndex={0}
+            style={styles.scrollView}
+            contentContainerStyle={styles.content}
+          >
             {isManaging ? (
               <ConsentDetails choice={draftChoice} onChange={setDraftChoice} />
             ) : (
@@ -73,6 +83,7 @@ export function ConsentScreen({ storedChoice, onChoose, onDismiss }: ConsentForm
 }
 
 const styles = StyleSheet.create({
+  scrollView: { outlineStyle: 'solid', outlineWidth: 0 },
   content: {
     flexGrow: 1,
     gap: spacing.lg,

@@ -4,6 +4,7 @@ import { AppState } from 'react-native';
 import type { Device } from '../../src/services/device';
 import { createForegroundSubscriber } from '../device/appState';
 import { createKeepAwakeSetter } from '../device/keepAwake';
+import { subscribeToKeyActivity } from './keyActivity';
 import { subscribeToSpaceBar } from './spaceBar';
 
 function createLiveRegion(): HTMLElement {
@@ -20,6 +21,7 @@ export function createBrowserDevice(): Device {
   return {
     subscribeToForeground: createForegroundSubscriber(AppState),
     subscribeToSpaceBar,
+    subscribeToKeyActivity,
     setKeepAwake: createKeepAwakeSetter(KeepAwake),
     announceText: (text) => liveRegion.replaceChildren(text),
     openSettings: () => errAsync('settingsUnavailable'),

@@ -10,6 +10,7 @@ export function createPhoneDevice(): Device {
     subscribeToForeground: createForegroundSubscriber(AppState),
     // React Native has no global key events.
     subscribeToSpaceBar: () => () => undefined,
+    subscribeToKeyActivity: () => () => undefined,
     setKeepAwake: createKeepAwakeSetter(KeepAwake),
     announceText: (text) => AccessibilityInfo.announceForAccessibility(text),
     openSettings: () =>

@@ -5,6 +5,8 @@ export interface Device {
   subscribeToForeground(listener: (isForeground: boolean) => void): () => void;
   /** Reports the event timestamp of each press of the space bar. Returns the function that unsubscribes. */
   subscribeToSpaceBar(listener: (timestampMs: number) => void): () => void;
+  /** Reports each press and release of any key. Returns the function that unsubscribes. */
+  subscribeToKeyActivity(listener: (isKeyDown: boolean) => void): () => void;
   setKeepAwake(isEnabled: boolean): void;
   /** Has a screen reader speak `text`, if one is running. */
   announceText(text: string): void;

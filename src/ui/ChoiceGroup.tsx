@@ -6,6 +6,7 @@ interface ChoiceGroupProps<Value> {
   /** The accessible name of the group. */
   label: string;
   options: { value: Value; label: string }[];
+  maxColumnCount?: number;
   value: Value;
   onChange: (value: Value) => void;
   /** Each option gets the suffix `-<value>`. */
@@ -15,13 +16,14 @@ interface ChoiceGroupProps<Value> {
 export function ChoiceGroup<Value extends string | number>({
   label,
   options,
+  maxColumnCount,
   value,
   onChange,
   testID,
 }: ChoiceGroupProps<Value>) {
   return (
     <View role="radiogroup" aria-label={label}>
-      <ButtonRow>
+      <ButtonRow maxColumnCount={maxColumnCount}>
         {options.map((option) => (
           <Button
             key={option.value}

@@ -11,12 +11,20 @@ import { Surface } from './Surface';
 interface StackScreenProps {
   title: string;
   onBack?: () => void;
+  /** `none` inside a dialog, where the screen behind it is the main landmark. */
+  role?: 'main' | 'none';
   headerActions?: ReactNode;
   /** Brings its own scroll view or list. */
   children?: ReactNode;
 }
 
-export function StackScreen({ title, onBack, headerActions, children }: StackScreenProps) {
+export function StackScreen({
+  title,
+  onBack,
+  role = 'main',
+  headerActions,
+  children,
+}: StackScreenProps) {
   const { t } = useTranslation();
   const backButton = onBack && (
     <IconButton testID="go-back" icon={ArrowLeft} label={t('common.back')} onPress={onBack} />
@@ -24,7 +32,7 @@ export function StackScreen({ title, onBack, headerActions, children }: StackScr
   return (
     <Surface name="screen" style={styles.fill}>
       <SafeAreaView style={styles.fill}>
-        <View role="main" style={styles.column}>
+        <View role={role} style={styles.column}>
           <Header title={title} leading={backButton}>
             {headerActions}
           </Header>

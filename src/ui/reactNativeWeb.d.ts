@@ -8,8 +8,6 @@ declare module 'react-native' {
     /** Android implements this one too, without declaring it. */
     onClick?: (event: MouseEvent) => void;
     onKeyDown?: (event: KeyboardEvent) => void;
-    onKeyDownCapture?: (event: KeyboardEvent) => void;
-    onKeyUpCapture?: (event: KeyboardEvent) => void;
   }
   interface ViewStyle {
     touchAction?: 'none' | 'manipulation';

@@ -17,6 +17,10 @@ export class FakeDevice implements Device {
     return () => undefined;
   }
 
+  subscribeToKeyActivity() {
+    return () => undefined;
+  }
+
   setKeepAwake(isEnabled: boolean) {
     this.isKeptAwake = isEnabled;
   }

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAppNavigation } from '../../app/hooks';
 import { TabColumn } from '../../app/TabColumn';
 import type { Banner, BannerTab } from '../../services/adService';
+import { useSkin } from '../../skins/SkinContext';
 import { Icon } from '../../ui/Icon';
 import { COMPACT_FONT_SCALE_LIMIT, spacing } from '../../ui/metrics';
 import { Surface, useToneColor } from '../../ui/Surface';
@@ -53,11 +54,18 @@ function BannerLink({ banner: { headline, body, destination } }: { banner: Banne
 /** Takes its own height from the layout, so it covers nothing. Without a banner it has no height. */
 export function BannerSlot({ openTab }: { openTab: BannerTab }) {
   const { t } = useTranslation();
+  const { mutedColor } = useSkin().surfaces.tabBar;
   // Every change of banner can move the controls above it.
   const banner = useValueWhenIdle(useBanner(openTab));
   if (!banner) return null;
   return (
-    <Surface name="tabBar" testID="ad-slot" role="complementary" aria-label={t('ads.slot')}>
+    <Surface
+      name="tabBar"
+      testID="ad-slot"
+      role="complementary"
+      aria-label={t('ads.slot')}
+      style={[styles.slot, { borderBottomColor: mutedColor }]}
+    >
       <TabColumn>
         <BannerLink banner={banner} />
       </TabColumn>
@@ -66,6 +74,7 @@ export function BannerSlot({ openTab }: { openTab: BannerTab }) {
 }
 
 const styles = StyleSheet.create({
+  slot: { borderBottomWidth: StyleSheet.hairlineWidth },
   banner: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,13 +1,23 @@
-import { createContext, use, useState, type PropsWithChildren } from 'react';
+import { createContext, use, useEffect, useState, type PropsWithChildren } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { useServices } from '../../services/ServicesContext';
 import { createInteractionMonitor } from './interactionMonitor';
 
 const IsInteractingContext = createContext(false);
 
-/** Observes the touches, mouse buttons and keys inside it, without handling any of them. */
+/** Observes the keyboard, and the touches and mouse buttons inside it, without handling them. */
 export function InteractionBoundary({ children }: PropsWithChildren) {
+  const { device } = useServices();
   const [isInteracting, setIsInteracting] = useState(false);
   const [monitor] = useState(() => createInteractionMonitor(setIsInteracting));
+
+  useEffect(
+    () =>
+      device.subscribeToKeyActivity((isKeyDown) =>
+        isKeyDown ? monitor.recordPress('key') : monitor.recordRelease('key'),
+      ),
+    [device, monitor],
+  );
 
   function recordTouches({ nativeEvent }: GestureResponderEvent) {
     if (nativeEvent.touches.length > 0) monitor.recordPress('pointer');
@@ -24,11 +34,8 @@ export function InteractionBoundary({ children }: PropsWithChildren) {
       onTouchCancel={() => monitor.recordRelease('pointer')}
       onPointerDown={() => monitor.recordPress('pointer')}
       onPointerUp={() => monitor.recordRelease('pointer')}
-      onKeyDownCapture={() => monitor.recordPress('key')}
-      onKeyUpCapture={() => monitor.recordRelease('key')}
-      // After these two events the release may go to another view.
+      // The button may be released outside this view.
       onPointerLeave={() => monitor.recordRelease('pointer')}
-      onBlur={() => monitor.recordRelease('key')}
     >
       <IsInteractingContext value={isInteracting}>{children}</IsInteractingContext>
     </View>

@@ -26,6 +26,7 @@ export function PreferredRangeSection() {
         testID="preferred-range"
         label={title}
         options={options}
+        maxColumnCount={3}
         value={selectedId}
         onChange={(rangeId) => dispatch(preferredRangeChosen(rangeId))}
       />

@@ -4,9 +4,9 @@ export const ads = {
   spokenBanner: 'Ad: {{headline}}. {{body}}',
   consent: {
     title: 'Ads and privacy',
-    question: 'May ads match the tab you have open?',
+    question: 'May ads match the open tab?',
     explanation:
-      'The app shows one small banner. If you reject, you see the same ads as everyone else.',
+      'The app shows one small banner. Accept, and it suits the tool you are using. Reject, and it is the same for everyone.',
     noTracking: 'Ads are picked on this device. You are not tracked, and nothing is sent anywhere.',
     noAudio: 'The microphone and your readings are never used for ads.',
     reversible: 'You can change your mind at any time in Settings.',
