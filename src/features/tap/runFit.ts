@@ -1,9 +1,9 @@
 import { fitSlope, type DataPoint } from './slopeFit';
-import { MAX_DEVIATION_BEATS, MS_PER_MINUTE } from './tapTempo';
+import { getIntervals, MAX_DEVIATION_BEATS, MS_PER_MINUTE } from './tapTempo';
 
 const MIN_FITTED_TAP_COUNT = 7;
-/** The share of a run's beats that must have a tap on them. */
-const MIN_TAPPED_BEAT_RATIO = 0.75;
+/** The share of a run's taps that must be on a beat, and of its beats that must have a tap. */
+const MIN_ON_BEAT_RATIO = 0.75;
 const MAX_RESIDUAL_BEATS = 0.18;
 
 export interface RunFit {
@@ -13,16 +13,22 @@ export interface RunFit {
   tapCount: number;
 }
 
+/** The whole number of beats in `intervalMs`, or 0 when it is not close to one. */
+function countBeats(intervalMs: number, beatMs: number): number {
+  const beatCount = Math.round(intervalMs / beatMs);
+  return Math.abs(intervalMs / beatMs - beatCount) <= MAX_DEVIATION_BEATS ? beatCount : 0;
+}
+
 /** Maps `taps` to (beat index, timestamp). A missed tap skips an index; an off-beat tap is omitted. */
 function assignBeatIndices(taps: readonly number[], beatMs: number): DataPoint[] {
-  const points = [{ x: 0, y: taps[0] }];
-  for (const tap of taps) {
+  // The first tap is often off the beat, so indexing starts at the first one-beat interval.
+  const startIndex = getIntervals(taps).findIndex((interval) => countBeats(interval, beatMs) === 1);
+  if (startIndex === -1) return [];
+  const points = [{ x: 0, y: taps[startIndex] }];
+  for (const tap of taps.slice(startIndex + 1)) {
     const previous = points[points.length - 1];
-    const elapsedBeats = (tap - previous.y) / beatMs;
-    const wholeBeats = Math.round(elapsedBeats);
-    if (wholeBeats > 0 && Math.abs(elapsedBeats - wholeBeats) <= MAX_DEVIATION_BEATS) {
-      points.push({ x: previous.x + wholeBeats, y: tap });
-    }
+    const beatCount = countBeats(tap - previous.y, beatMs);
+    if (beatCount > 0) points.push({ x: previous.x + beatCount, y: tap });
   }
   return points;
 }
@@ -35,8 +41,8 @@ export function fitRunTempo(taps: readonly number[], approximateBpm: number): Ru
   const beatMs = MS_PER_MINUTE / approximateBpm;
   const points = assignBeatIndices(taps, beatMs);
   const beatCount = (taps[taps.length - 1] - taps[0]) / beatMs;
-  if (points.length < Math.max(MIN_FITTED_TAP_COUNT, MIN_TAPPED_BEAT_RATIO * beatCount))
-    return null;
+  const onBeatRatio = points.length / Math.max(taps.length, beatCount);
+  if (points.length < MIN_FITTED_TAP_COUNT || onBeatRatio < MIN_ON_BEAT_RATIO) return null;
 
   const { slope, slopeMargin, residualDeviation } = fitSlope(points);
   if (residualDeviation > MAX_RESIDUAL_BEATS * slope) return null;

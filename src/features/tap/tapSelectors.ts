@@ -13,6 +13,7 @@ export const selectTapTempo = createSelector([selectTapEstimate], ({ bpm }) =>
 
 /** The whole run's tempo, or the reason that there is none. */
 export const selectRunFit = createSelector([selectTaps, selectTapEstimate], (taps, estimate) => {
-  if (estimate.bpm === null || getPresses(taps).length <= AVERAGED_TAP_COUNT) return estimate.state;
-  return fitRunTempo(taps, estimate.bpm) ?? 'varied';
+  const presses = getPresses(taps);
+  if (estimate.bpm === null || presses.length <= AVERAGED_TAP_COUNT) return estimate.state;
+  return fitRunTempo(presses, estimate.bpm) ?? 'varied';
 });

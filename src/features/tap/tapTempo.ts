@@ -20,7 +20,7 @@ export type TapEstimate =
   | { state: 'idle' | 'tooFast' | 'tooSlow'; bpm: null }
   | { state: 'provisional' | 'stable'; bpm: number };
 
-function getIntervals(taps: readonly number[]): number[] {
+export function getIntervals(taps: readonly number[]): number[] {
   return pairs(taps, (earlier, later) => later - earlier);
 }
 

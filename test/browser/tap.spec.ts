@@ -1,0 +1,204 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect, test, type CDPSession, type Locator, type Page } from '@playwright/test';
+import { generateTaps } from '../tapRuns';
+
+// Input events carry explicit timestamps, so the results do not depend on the machine's speed.
+let session: CDPSession;
+let startTimeMs: number;
+let padCenter: { x: number; y: number };
+
+async function getCenter(locator: Locator) {
+  const { x, y, width, height } = (await locator.boundingBox())!;
+  return { x: x + width / 2, y: y + height / 2 };
+}
+
+function toTimestamp(timeMs: number): number {
+  return (startTimeMs + timeMs) / 1000;
+}
+
+function sendTouch(isDown: boolean, timeMs: number, fingerIds = [0]) {
+  return session.send('Input.dispatchTouchEvent', {
+    type: isDown ? 'touchStart' : 'touchEnd',
+    touchPoints: fingerIds.map((id) => ({ id, x: padCenter.x + 60 * id, y: padCenter.y })),
+    timestamp: toTimestamp(timeMs),
+  });
+}
+
+function sendMouseButton(isDown: boolean, timeMs: number) {
+  return session.send('Input.dispatchMouseEvent', {
+    type: isDown ? 'mousePressed' : 'mouseReleased',
+    ...padCenter,
+    button: 'left',
+    clickCount: 1,
+    timestamp: toTimestamp(timeMs),
+  });
+}
+
+function sendSpaceBar(isDown: boolean, timeMs: number) {
+  return session.send('Input.dispatchKeyEvent', {
+    type: isDown ? 'keyDown' : 'keyUp',
+    key: ' ',
+    code: 'Space',
+    timestamp: toTimestamp(timeMs),
+  });
+}
+
+async function touchPad(taps: number[]) {
+  for (const tap of taps) {
+    await sendTouch(true, tap);
+    await sendTouch(false, tap + 40);
+  }
+}
+
+async function expectStatus(page: Page, expectedText: string) {
+  await expect(page.getByTestId('tap-status')).toHaveText(expectedText);
+}
+
+test.use({ hasTouch: true });
+
+test.beforeEach(async ({ page, context }) => {
+  await page.goto('/');
+  await page.getByTestId('tab-tap').click();
+  padCenter = await getCenter(page.getByTestId('tap-pad'));
+  session = await context.newCDPSession(page);
+  startTimeMs = Date.now();
+});
+
+for (const [inputName, sendInput] of Object.entries({
+  touch: sendTouch,
+  mouse: sendMouseButton,
+  'space bar': sendSpaceBar,
+})) {
+  test(`${inputName} presses every 500 ms read 120.0, however long they are held`, async ({
+    page,
+  }) => {
+    for (const [index, holdMs] of [30, 250, 60, 300].entries()) {
+      await sendInput(true, index * 500);
+      await sendInput(false, index * 500 + holdMs);
+    }
+    await expect(page.getByTestId('tap-readout')).toHaveAccessibleName(/^120\.0 /);
+    await expectStatus(page, '4 taps · stable');
+  });
+}
+
+test('counts a finger that lands while the other is still down', async ({ page }) => {
+  await sendTouch(true, 0);
+  for (const index of [1, 2, 3, 4, 5]) {
+    await sendTouch(true, index * 300, [0, 1]);
+    await sendTouch(false, index * 300 + 50, [(index + 1) % 2]);
+  }
+  await expect(page.getByTestId('tap-readout')).toHaveAccessibleName(/^200\.0 /);
+  await expectStatus(page, '6 taps · stable');
+});
+
+test('a tap after a 3 s gap starts a new run', async ({ page }) => {
+  await touchPad([...generateTaps(120, 4), 4500]);
+  await expectStatus(page, '1 tap');
+  await expect(page.getByTestId('tap-readout')).toHaveAccessibleName('No reading');
+});
+
+test('ignores the secondary mouse button', async ({ page }) => {
+  await page.getByTestId('tap-pad').click({ button: 'right' });
+  await page.getByTestId('tap-pad').click();
+  await expectStatus(page, '1 tap');
+});
+
+test("counts a screen reader's click", async ({ page }) => {
+  await page.getByTestId('tap-pad').dispatchEvent('click');
+  await expectStatus(page, '1 tap');
+});
+
+for (const key of ['Space', 'Enter']) {
+  test(`holding ${key} on the focused pad is one tap`, async ({ page }) => {
+    await page.keyboard.press('Tab');
+    await page.getByTestId('tap-pad').focus();
+    await page.keyboard.down(key);
+    await page.keyboard.down(key);
+    await page.keyboard.up(key);
+    await expectStatus(page, '1 tap');
+  });
+}
+
+test.describe('the space bar', () => {
+  test('taps after Reset was clicked', async ({ page }) => {
+    await page.keyboard.press('Space');
+    await page.getByTestId('tap-reset').click();
+    await page.keyboard.press('Space');
+    await expectStatus(page, '1 tap');
+  });
+
+  test('presses a control that was reached with the Tab key', async ({ page }) => {
+    await page.getByTestId('tap-pad').click();
+    await page.keyboard.press('Shift+Tab');
+    await expect(page.getByTestId('tap-reset')).toBeFocused();
+    await page.keyboard.press('Space');
+    await expectStatus(page, '0 taps');
+  });
+
+  test('does not tap from another tab', async ({ page }) => {
+    await page.getByTestId('tab-live').click();
+    await page.keyboard.press('Space');
+    await page.getByTestId('tab-tap').click();
+    await expectStatus(page, '0 taps');
+  });
+});
+
+test('a finger sliding on the pad does not scroll the screen', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 400 });
+  const pad = page.getByTestId('tap-pad');
+  await pad.click({ trial: true });
+  const center = await getCenter(pad);
+  await session.send('Input.synthesizeScrollGesture', {
+    ...center,
+    yDistance: -60,
+    gestureSourceType: 'touch',
+  });
+  await expectStatus(page, '1 tap');
+  expect(await getCenter(pad)).toEqual(center);
+});
+
+for (const viewport of [
+  { width: 320, height: 568 },
+  { width: 844, height: 390 },
+]) {
+  test.describe(`at ${viewport.width}x${viewport.height}`, () => {
+    test.use({ viewport });
+
+    test('TAP is centred on the pad', async ({ page }) => {
+      const pad = page.getByTestId('tap-pad');
+      await expect(async () => {
+        const { x, y } = await getCenter(pad);
+        expect(await getCenter(pad.getByText('TAP'))).toEqual({
+          x: expect.closeTo(x, 0),
+          y: expect.closeTo(y, 0),
+        });
+      }).toPass();
+    });
+
+    test('tapping does not move the pad', async ({ page }) => {
+      const pad = page.getByTestId('tap-pad');
+      const { x, y } = (await pad.boundingBox())!;
+      for (const tap of generateTaps(120, 10)) {
+        await touchPad([tap]);
+        expect(await pad.boundingBox()).toMatchObject({ x, y });
+      }
+    });
+  });
+}
+
+test("one press on the readout gives a waltz's bars per minute", async ({ page }) => {
+  await touchPad(generateTaps(87, 4));
+  await page.getByTestId('tap-readout').click();
+  await expect(page.getByTestId('units-bars-3')).toHaveText('29.0');
+  await expect(page.getByTestId('units-bars-3')).toBeInViewport();
+});
+
+test('the units sheet has no accessibility violations on a small screen', async ({ page }) => {
+  await touchPad(generateTaps(120, 4));
+  await page.getByTestId('tap-readout').click();
+  await page.setViewportSize({ width: 320, height: 568 });
+  const { violations } = await new AxeBuilder({ page })
+    .include('[data-testid=units-sheet]')
+    .analyze();
+  expect(violations).toEqual([]);
+});
