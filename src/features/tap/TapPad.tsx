@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { useCallback, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, Text } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useAppDispatch } from '../../app/hooks';
 import { useServices } from '../../services/ServicesContext';
@@ -20,6 +20,7 @@ export function TapPad() {
   const { pad } = useSkin();
   const { device } = useServices();
   const dispatch = useAppDispatch();
+  const padRef = useRef<View>(null);
   const { startFlash, flashStyle, faceStyle } = useFlash();
 
   const recordTap = useCallback(
@@ -29,11 +30,20 @@ export function TapPad() {
     },
     [dispatch, startFlash],
   );
-  useFocusEffect(useCallback(() => device.subscribeToSpaceBar(recordTap), [device, recordTap]));
+  useFocusEffect(
+    useCallback(
+      () =>
+        device.subscribeToSpaceBar((timestampMs) => {
+          recordTap(timestampMs);
+          padRef.current?.focus();
+        }),
+      [device, recordTap],
+    ),
+  );
 
   return (
-    <Surface
-      name="dial"
+    <View
+      ref={padRef}
       testID="tap-pad"
       accessible
       role="button"
@@ -42,34 +52,37 @@ export function TapPad() {
       style={styles.pad}
       {...createPadHandlers(recordTap)}
     >
-      <FittedBox size={PAD_SIZE}>
-        {(scale) => (
-          <Animated.View style={[styles.face, faceStyle]}>
-            <Artwork size={PAD_SIZE} shapes={pad.face} />
-            <Animated.View testID="tap-flash" style={[StyleSheet.absoluteFill, flashStyle]}>
-              <Artwork size={PAD_SIZE} shapes={pad.flash} />
+      <Surface name="dial" style={styles.dial}>
+        <FittedBox size={PAD_SIZE}>
+          {(scale) => (
+            <Animated.View style={[styles.face, faceStyle]}>
+              <Artwork size={PAD_SIZE} shapes={pad.face} />
+              <Animated.View testID="tap-flash" style={[StyleSheet.absoluteFill, flashStyle]}>
+                <Artwork size={PAD_SIZE} shapes={pad.flash} />
+              </Animated.View>
+              {/* `scale` is 0 before the first layout, and Android rejects a font size of 0. */}
+              <Text
+                allowFontScaling={false}
+                style={[
+                  styles.label,
+                  pad.label,
+                  { fontSize: Math.max(1, pad.label.fontSize * scale) },
+                ]}
+              >
+                {t('tap.padLabel')}
+              </Text>
             </Animated.View>
-            {/* `scale` is 0 before the first layout, and Android rejects a font size of 0. */}
-            <Text
-              allowFontScaling={false}
-              style={[
-                styles.label,
-                pad.label,
-                { fontSize: Math.max(1, pad.label.fontSize * scale) },
-              ]}
-            >
-              {t('tap.padLabel')}
-            </Text>
-          </Animated.View>
-        )}
-      </FittedBox>
-    </Surface>
+          )}
+        </FittedBox>
+      </Surface>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   // `touchAction` keeps a browser from zooming or scrolling under quick or overlapping fingers.
-  pad: { flex: 1, overflow: 'hidden', cursor: 'pointer', userSelect: 'none', touchAction: 'none' },
+  pad: { flex: 1, cursor: 'pointer', userSelect: 'none', touchAction: 'none' },
+  dial: { flex: 1, overflow: 'hidden' },
   face: { flex: 1, alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
   label: { includeFontPadding: false },
 });

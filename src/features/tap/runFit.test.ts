@@ -21,7 +21,7 @@ test.each([9, 16, 32, 64])(
   (tapCount) => {
     const random = createRandom(tapCount);
     const coverage = mean(range(5000), () => {
-      const bpm = random.uniform(40, 200);
+      const bpm = random.uniform(40, 220);
       const fit = fitTaps(addScatter(generateTaps(bpm, tapCount), 20, random));
       return Number(fit !== null && Math.abs(fit.bpm - bpm) <= fit.marginBpm);
     });

@@ -1,8 +1,9 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { configureStore } from '@reduxjs/toolkit';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { range } from 'd3-array';
 import { I18nextProvider } from 'react-i18next';
 import { Provider } from 'react-redux';
-import { configureStore } from '@reduxjs/toolkit';
 import { rootReducer } from '../../app/rootReducer';
 import type { RootScreenProps, RootStackParamList } from '../../app/routes';
 import { i18n } from '../../i18n/i18n';
@@ -27,7 +28,9 @@ function renderSheet(params: RootStackParamList['Units'], items: Reading[] = [])
   render(
     <Provider store={configureStore({ reducer: rootReducer, preloadedState })}>
       <I18nextProvider i18n={i18n}>
-        <UnitsSheet {...props} />
+        <NavigationContainer>
+          <UnitsSheet {...props} />
+        </NavigationContainer>
       </I18nextProvider>
     </Provider>,
   );
@@ -105,4 +108,13 @@ test('shows 10,000 matches a page at a time', () => {
   expect(screen.getAllByTestId('units-match')).toHaveLength(20);
   fireEvent.press(screen.getByTestId('units-more'));
   expect(screen.getAllByTestId('units-match')).toHaveLength(40);
+});
+
+test.each([
+  [87.5, 'Send 175 to metronome'],
+  [110, 'Send 220 to metronome'],
+  [165, 'Send 165 to metronome'],
+])('at %d BPM offers "%s"', (bpm, expectedName) => {
+  renderSheet({ bpm });
+  expect(screen.getByTestId('units-send')).toHaveAccessibleName(expectedName);
 });

@@ -2,8 +2,10 @@ import { useTranslation } from 'react-i18next';
 import type { RootScreenProps } from '../../app/routes';
 import { Sheet } from '../../ui/Sheet';
 import { formatBpm } from '../readings/reading';
-import { ConversionSections } from './ConversionSections';
+import { BarsSection } from './BarsSection';
+import { NotesSection } from './NotesSection';
 import { PitchSection } from './PitchSection';
+import { StepsSection } from './StepsSection';
 
 export function UnitsSheet({ navigation, route }: RootScreenProps<'Units'>) {
   const { t } = useTranslation();
@@ -12,7 +14,9 @@ export function UnitsSheet({ navigation, route }: RootScreenProps<'Units'>) {
   const bpm = Number(value);
   return (
     <Sheet testID="units-sheet" title={t('units.title', { value })} onDismiss={navigation.goBack}>
-      <ConversionSections bpm={bpm} />
+      <BarsSection bpm={bpm} />
+      <StepsSection bpm={bpm} />
+      <NotesSection bpm={bpm} />
       <PitchSection bpm={bpm} readingId={route.params.readingId} />
     </Sheet>
   );

@@ -12,7 +12,7 @@ export function getBarsPerMinute(bpm: number, beatsPerBar: number): number {
 }
 
 export function getStepsPerMinute(bpm: number, stepsPerBeat: number): number {
-  return bpm * stepsPerBeat;
+  return Math.round(bpm * stepsPerBeat);
 }
 
 export function getNoteLengthMs(bpm: number, noteValue: NoteValue, modifier: NoteModifier): number {

@@ -3,7 +3,12 @@ export const units = {
   hint: 'Bars, steps, ms, pitch ›',
   title: '{{value}} BPM',
   bars: { title: 'Bars per minute', in2: 'In 2', in3: 'In 3 (waltz)', in4: 'In 4' },
-  steps: { title: 'Steps per minute', perBeat1: 'One step a beat', perBeat2: 'Two steps a beat' },
+  steps: {
+    title: 'Steps per minute',
+    perBeat1: 'One step a beat',
+    perBeat2: 'Two steps a beat',
+    send: 'Send {{value}} to metronome',
+  },
   notes: {
     title: 'Note lengths in ms',
     quarter: 'Beat',
