@@ -10,7 +10,7 @@ import { Surface } from '../../src/ui/Surface';
 import { Text } from '../../src/ui/Text';
 import { useLayoutMode } from '../../src/ui/useLayoutMode';
 
-const ILLUSTRATION_BPM = 120;
+const ILLUSTRATION_BPM = 128;
 
 export function ConsentSummary() {
   const { t } = useTranslation();
