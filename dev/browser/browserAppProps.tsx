@@ -10,6 +10,7 @@ import { browserVibrator } from './browserVibrator';
 import { historyLinking } from './historyLinking';
 import { KeyboardNavigation } from './KeyboardNavigation';
 import { PageTheme } from './PageTheme';
+import { subscribeToTextScale } from './textScale';
 
 export function createBrowserAppProps(): AppProps {
   const { adService, consentForm } = createLocalAds();
@@ -25,6 +26,7 @@ export function createBrowserAppProps(): AppProps {
       createUuid: createBrowserUuid,
     },
     linking: historyLinking,
+    subscribeToTextScale,
     children: (
       <>
         <KeyboardNavigation />

@@ -7,13 +7,14 @@ import {
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { useMemo, type ReactNode } from 'react';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { selectIsLoading } from '../features/persistence/persistenceSlice';
 import { selectSkinId } from '../features/settings/settingsSlice';
 import type { Skin } from '../skins/skin';
 import { SkinContext } from '../skins/SkinContext';
 import { skins } from '../skins/skins';
 import { SkinTransition } from '../ui/SkinTransition';
+import { TextScaleContext } from '../ui/textScale';
 import { useAppSelector } from './hooks';
 import { RootStack } from './RootStack';
 import type { RootStackParamList } from './routes';
@@ -33,15 +34,19 @@ function createNavigationTheme({ colorScheme, surfaces }: Skin): Theme {
 
 export interface SkinnedRootProps {
   linking?: LinkingOptions<RootStackParamList>;
+  /** For a renderer that does not apply the user's text size itself. */
+  subscribeToTextScale?: (listener: (scale: number) => void) => () => void;
   /** The entry point's own views, drawn over the screens with the app's skin and strings. */
   children?: ReactNode;
 }
 
-export function SkinnedRoot({ linking, children }: SkinnedRootProps) {
+export function SkinnedRoot({ linking, subscribeToTextScale, children }: SkinnedRootProps) {
   const skin = skins[useAppSelector(selectSkinId)];
   const theme = useMemo(() => createNavigationTheme(skin), [skin]);
   const [areFontsLoaded, fontError] = useFonts(FONTS);
   const arePreferencesLoading = useAppSelector((state) => selectIsLoading(state, 'preferences'));
+  const [textScale, setTextScale] = useState(1);
+  useEffect(() => subscribeToTextScale?.(setTextScale), [subscribeToTextScale]);
 
   // The splash screen stays, so that the first frame has the saved skin.
   if (arePreferencesLoading) return null;
@@ -57,8 +62,10 @@ export function SkinnedRoot({ linking, children }: SkinnedRootProps) {
         documentTitle={{ enabled: false }}
         onReady={SplashScreen.hide}
       >
-        <RootStack />
-        {children}
+        <TextScaleContext value={textScale}>
+          <RootStack />
+          {children}
+        </TextScaleContext>
       </NavigationContainer>
       <SkinTransition />
     </SkinContext>

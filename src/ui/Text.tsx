@@ -2,6 +2,7 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 import type { TextVariant } from '../skins/skin';
 import { useSkin } from '../skins/SkinContext';
 import { useToneColor, type Tone } from './Surface';
+import { useScaledTypography } from './textScale';
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -9,7 +10,7 @@ interface TextProps extends NativeTextProps {
 }
 
 export function Text({ variant = 'body', tone = 'text', style, ...textProps }: TextProps) {
-  const typography = useSkin().text[variant];
+  const typography = useScaledTypography(useSkin().text[variant], textProps.maxFontSizeMultiplier);
   const color = useToneColor(tone);
   return <NativeText {...textProps} style={[typography, { color }, style]} />;
 }

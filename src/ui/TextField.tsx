@@ -3,6 +3,10 @@ import { useSkin } from '../skins/SkinContext';
 import { MIN_TARGET_SIZE, spacing } from './metrics';
 import { getSurfaceViewStyle } from './Surface';
 import { Text } from './Text';
+import { useScaledTypography } from './textScale';
+
+/** Mobile Safari zooms the page on a field with a smaller font. */
+const INPUT_FONT_SIZE = 16;
 
 interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
@@ -12,6 +16,10 @@ interface TextFieldProps extends Omit<TextInputProps, 'style'> {
 export function TextField({ label, error, ...inputProps }: TextFieldProps) {
   const { surfaces, text, colorScheme } = useSkin();
   const { field } = surfaces;
+  const typography = useScaledTypography({
+    fontFamily: text.body.fontFamily,
+    fontSize: INPUT_FONT_SIZE,
+  });
   return (
     <View style={styles.container}>
       <Text variant="caption" tone="muted" aria-hidden>
@@ -23,7 +31,7 @@ export function TextField({ label, error, ...inputProps }: TextFieldProps) {
         placeholderTextColor={field.mutedColor}
         cursorColor={field.accentColor}
         {...inputProps}
-        style={[getSurfaceViewStyle(field), text.body, styles.input, { color: field.textColor }]}
+        style={[getSurfaceViewStyle(field), typography, styles.input, { color: field.textColor }]}
       />
       {error && (
         <Text role="alert" aria-live="assertive" variant="caption" tone="danger">
@@ -36,6 +44,5 @@ export function TextField({ label, error, ...inputProps }: TextFieldProps) {
 
 const styles = StyleSheet.create({
   container: { gap: spacing.xs },
-  // Mobile Safari zooms the page on a field whose font is under 16 px.
-  input: { minHeight: MIN_TARGET_SIZE, paddingHorizontal: spacing.md, fontSize: 16 },
+  input: { minHeight: MIN_TARGET_SIZE, paddingHorizontal: spacing.md },
 });

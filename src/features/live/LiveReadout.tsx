@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '../../app/hooks';
 import { Readout } from '../../ui/Readout';
+import { useUnitsAction } from '../units/useUnitsAction';
 import { ConfidenceBar } from './ConfidenceBar';
 import { formatReading, isConfident } from './liveReading';
 import { selectIsLastReadingShown, selectShownReading } from './liveSelectors';
@@ -13,12 +14,14 @@ export function LiveReadout() {
   });
   const isDimmed = useAppSelector(({ live }) => !live.reading || !isConfident(live.reading));
   const isLastReading = useAppSelector(selectIsLastReadingShown);
+  const unitsAction = useUnitsAction(selectShownReading);
   return (
     <Readout
       testID="live-readout"
       value={value}
       isDimmed={isDimmed}
       qualifier={isLastReading ? t('live.last') : undefined}
+      action={unitsAction}
     >
       <ConfidenceBar />
     </Readout>
