@@ -36,5 +36,5 @@ export function StorageNoticeLayout({ children }: PropsWithChildren) {
 const styles = StyleSheet.create({
   bar: { maxHeight: '35%' },
   column: { flexShrink: 1, width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
-  notices: { gap: spacing.sm, padding: spacing.sm, paddingBottom: spacing.xs },
+  notices: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
 });

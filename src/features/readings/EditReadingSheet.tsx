@@ -4,12 +4,10 @@ import { useAppDispatch, useAppNavigation } from '../../app/hooks';
 import type { RootScreenProps } from '../../app/routes';
 import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
-import { Sheet } from '../../ui/Sheet';
 import { useSendToMetronome } from '../metronome/useSendToMetronome';
-import { LabelField } from './LabelField';
+import { LabelFormSheet } from './LabelFormSheet';
 import { formatBpm, type Reading } from './reading';
 import { ReadingLookup } from './ReadingLookup';
-import { ReadingOrigin } from './ReadingOrigin';
 import { readingDeleted } from './readingsSlice';
 import { useLabelDraft } from './useLabelDraft';
 
@@ -28,31 +26,21 @@ function EditForm({ reading }: { reading: Reading }) {
   }
 
   return (
-    <Sheet
+    <LabelFormSheet
       testID="edit-sheet"
       title={t('readings.tempo', { bpm: formatBpm(reading.bpm) })}
-      onDismiss={navigation.goBack}
-      footer={
-        <ButtonRow>
-          <Button
-            testID="reading-delete"
-            icon={Trash}
-            tone="danger"
-            label={t('readings.delete')}
-            onPress={deleteReading}
-          />
-          <Button
-            testID="label-done"
-            variant="primary"
-            label={t('common.done')}
-            onPress={navigation.goBack}
-          />
-        </ButtonRow>
+      reading={reading}
+      draft={draft}
+      secondaryButton={
+        <Button
+          testID="reading-delete"
+          icon={Trash}
+          tone="danger"
+          label={t('readings.delete')}
+          onPress={deleteReading}
+        />
       }
     >
-      <ReadingOrigin reading={reading} />
-      {/* A labelled reading is mostly opened for the buttons, which a keyboard would push away. */}
-      <LabelField draft={draft} autoFocus={reading.label === ''} onSubmit={navigation.goBack} />
       <ButtonRow>
         <Button
           testID="reading-send"
@@ -65,14 +53,10 @@ function EditForm({ reading }: { reading: Reading }) {
           onPress={() => navigation.navigate('Units', { bpm: reading.bpm, readingId: reading.id })}
         />
       </ButtonRow>
-    </Sheet>
+    </LabelFormSheet>
   );
 }
 
 export function EditReadingSheet({ route }: RootScreenProps<'EditReading'>) {
-  return (
-    <ReadingLookup readingId={route.params.readingId}>
-      {(reading) => <EditForm key={reading.id} reading={reading} />}
-    </ReadingLookup>
-  );
+  return <ReadingLookup readingId={route.params.readingId} Form={EditForm} />;
 }

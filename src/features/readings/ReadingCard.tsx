@@ -38,8 +38,9 @@ const styles = StyleSheet.create({
     rowGap: spacing.sm,
     padding: spacing.sm,
   },
-  display: { minWidth: 96, alignItems: 'flex-end', padding: spacing.sm },
+  display: { minWidth: 96, alignItems: 'center', padding: spacing.sm },
   bpm: { fontVariant: ['tabular-nums'] },
   details: { flexGrow: 1, flexShrink: 1, gap: spacing.xs },
+  // The user's own text keeps its case in every skin.
   label: { textTransform: 'none' },
 });

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation, useAppSelector } from '../../app/hooks';
 import { Sheet } from '../../ui/Sheet';
@@ -8,15 +8,15 @@ import { selectReadingById } from './readingsSlice';
 
 interface ReadingLookupProps {
   readingId: string;
-  children: (reading: Reading) => ReactNode;
+  Form: ComponentType<{ reading: Reading }>;
 }
 
 /** A route can outlive its reading: another tab deletes it, or the browser goes Forward. */
-export function ReadingLookup({ readingId, children }: ReadingLookupProps) {
+export function ReadingLookup({ readingId, Form }: ReadingLookupProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const reading = useAppSelector((state) => selectReadingById(state, readingId));
-  if (reading) return children(reading);
+  if (reading) return <Form key={reading.id} reading={reading} />;
   return (
     <Sheet title={t('common.noReading')} onDismiss={navigation.goBack}>
       <Text>{t('readings.missing')}</Text>

@@ -2,19 +2,19 @@ import type { readings as readingStrings } from '../../i18n/en/readings';
 import { i18n } from '../../i18n/i18n';
 import { MAX_LABEL_LENGTH } from './label';
 
-const dateFormat = new Intl.DateTimeFormat(undefined, {
-  year: 'numeric',
-  month: 'short',
-  day: 'numeric',
+const DAY_OPTIONS = { month: 'short', day: 'numeric' } as const;
+const dayAndYearFormat = new Intl.DateTimeFormat(undefined, { ...DAY_OPTIONS, year: 'numeric' });
+const dayAndTimeFormat = new Intl.DateTimeFormat(undefined, {
+  ...DAY_OPTIONS,
+  hour: 'numeric',
+  minute: '2-digit',
 });
-const timeFormat = new Intl.DateTimeFormat(undefined, { hour: 'numeric', minute: '2-digit' });
 
+/** The day and time within the current year; otherwise the day and year. */
 export function formatTimestamp(timestamp: string): string {
   const date = new Date(timestamp);
-  return i18n.t('readings.dateAndTime', {
-    date: dateFormat.format(date),
-    time: timeFormat.format(date),
-  });
+  const isCurrentYear = date.getFullYear() === new Date().getFullYear();
+  return (isCurrentYear ? dayAndTimeFormat : dayAndYearFormat).format(date);
 }
 
 /** Chooses the plural form itself: i18next would need Intl.PluralRules, which Hermes lacks. */

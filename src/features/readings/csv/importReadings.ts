@@ -12,11 +12,10 @@ const MAX_IMPORT_BYTES = MAX_IMPORT_MEGABYTES * 1_000_000;
 
 export type ImportError = CsvError | 'openFailed' | 'tooLarge';
 
-export interface ImportSummary {
+export interface ImportSummary extends Omit<ParsedCsv, 'rows'> {
   addedCount: number;
   duplicateCount: number;
   shortenedLabelCount: number;
-  rejectedRows: ParsedCsv['rejectedRows'];
 }
 
 function parsePickedFile(file: PickedFile): ResultAsync<ParsedCsv, ImportError> {
@@ -24,7 +23,7 @@ function parsePickedFile(file: PickedFile): ResultAsync<ParsedCsv, ImportError> 
   return file.readBytes().andThen(parseReadingsCsv);
 }
 
-function addNewRows({ rows, rejectedRows }: ParsedCsv): AppThunk<ImportSummary> {
+function addNewRows({ rows, hasLabelColumn, rejectedRows }: ParsedCsv): AppThunk<ImportSummary> {
   return (dispatch, getState, { createUuid }) => {
     const newRows = findNewRows(rows, selectAllReadings(getState()));
     const nowMs = Date.now();
@@ -42,6 +41,7 @@ function addNewRows({ rows, rejectedRows }: ParsedCsv): AppThunk<ImportSummary> 
       addedCount: readings.length,
       duplicateCount: rows.length - readings.length,
       shortenedLabelCount: newRows.filter(({ label }) => label !== normalizeLabel(label)).length,
+      hasLabelColumn,
       rejectedRows,
     };
   };

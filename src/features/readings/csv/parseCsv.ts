@@ -14,6 +14,7 @@ export type RowError = 'bpm' | 'source' | 'confidence' | 'createdAt' | 'quotes' 
 
 export interface ParsedCsv {
   rows: CsvRow[];
+  hasLabelColumn: boolean;
   /** `rowNumber` is as a spreadsheet shows it: from 1, with the header and blank rows. */
   rejectedRows: { rowNumber: number; error: RowError }[];
 }
@@ -73,7 +74,11 @@ function parseText(text: string): Result<ParsedCsv, CsvError> {
   if (data.length > MAX_ROW_COUNT) return err('tooManyRows');
 
   const misquotedRowIndexes = new Set(errors.map(({ row }) => row));
-  const parsed: ParsedCsv = { rows: [], rejectedRows: [] };
+  const parsed: ParsedCsv = {
+    rows: [],
+    hasLabelColumn: header.columnIndexes.has('label'),
+    rejectedRows: [],
+  };
   for (let rowIndex = header.rowIndex + 1; rowIndex < data.length; rowIndex += 1) {
     const cells = data[rowIndex].map((cell) => cell.trim());
     if (!cells.some(Boolean)) continue;

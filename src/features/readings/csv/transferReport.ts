@@ -36,6 +36,7 @@ export function describeImport(summary: ImportSummary): TransferReport {
   const notes = counts
     .filter(([, count]) => count > 0)
     .map(([key, count]) => formatCount(key, count));
+  if (!summary.hasLabelColumn) notes.push(i18n.t('readings.import.noLabelColumn'));
   return {
     title: i18n.t(addedCount > 0 ? 'readings.import.finished' : 'readings.import.nothingAdded'),
     notes: notes.length > 0 ? notes : [i18n.t('readings.import.noRows')],

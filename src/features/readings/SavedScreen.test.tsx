@@ -1,0 +1,97 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { createReadings, formatReadingsFile } from '../../../test/readings/createReadings';
+import { renderApp } from '../../../test/renderApp';
+import { createFakeServices } from '../../../test/standIns/fakeServices';
+
+let services: ReturnType<typeof createFakeServices>;
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  services = createFakeServices();
+});
+
+async function pressControl(testId: string) {
+  await act(async () => fireEvent.press(screen.getAllByTestId(testId)[0]));
+}
+
+async function openSavedScreen(labels: string[]) {
+  services.fileStore.disk.files.set('readings.json', formatReadingsFile(createReadings(labels)));
+  await renderApp(services);
+  await pressControl('open-saved');
+}
+
+function getStoredLabels(): string[] {
+  const { readings } = JSON.parse(services.fileStore.disk.files.get('readings.json')!);
+  return readings.map(({ label }: { label: string }) => label);
+}
+
+test('a row is named by its tempo, label, source and date', async () => {
+  await openSavedScreen(['Warmup']);
+  expect(screen.getByTestId('reading-row')).toHaveAccessibleName(
+    /^80\.0 beats per minute, Warmup, from Tap, .*\d/,
+  );
+});
+
+test('a failed read does not show the empty state', async () => {
+  services.fileStore.isUnreadable = true;
+  await openSavedScreen(['Warmup']);
+  expect(screen.queryByText('No saved tempos yet')).toBeNull();
+  expect(screen.getByTestId('readings-notice')).toHaveTextContent(/Couldn't open/);
+});
+
+test("a screen reader's action deletes a row", async () => {
+  await openSavedScreen(['Warmup']);
+  const event = { nativeEvent: { actionName: 'delete' } };
+  await act(async () => fireEvent(screen.getByTestId('reading-row'), 'accessibilityAction', event));
+  expect(getStoredLabels()).toEqual([]);
+});
+
+describe('a label being typed', () => {
+  beforeEach(async () => {
+    await openSavedScreen(['Warmup']);
+    await pressControl('reading-row');
+    fireEvent.changeText(screen.getByTestId('label-input'), ' Encore ');
+  });
+
+  test.each(['label-done', 'sheet-close', 'reading-send'])('is stored by %s', async (testId) => {
+    await pressControl(testId);
+    expect(getStoredLabels()).toEqual(['Encore']);
+  });
+
+  test('is stored when the app goes to the background', async () => {
+    await act(async () => services.device.setForeground(false));
+    expect(getStoredLabels()).toEqual(['Encore']);
+  });
+
+  test('is stored at a pause', async () => {
+    await act(() => jest.advanceTimersByTimeAsync(1000));
+    expect(getStoredLabels()).toEqual(['Encore']);
+  });
+
+  test('returns with Undo after Delete', async () => {
+    await pressControl('reading-delete');
+    expect(getStoredLabels()).toEqual([]);
+    await pressControl('undo-delete');
+    expect(getStoredLabels()).toEqual(['Encore']);
+  });
+});
+
+test.each([
+  ['clear-cancel', ['A', 'B']],
+  ['clear-confirm', []],
+])('Clear all, then %s, leaves %j', async (testId, expectedLabels) => {
+  await openSavedScreen(['A', 'B']);
+  await pressControl('saved-clear');
+  await pressControl(testId);
+  expect(getStoredLabels()).toEqual(expectedLabels);
+});
+
+test.each([
+  ['saved-export', /Couldn't export/],
+  ['saved-import', /Couldn't open that file/],
+])('a failure of %s is explained', async (testId, message) => {
+  services.fileTransfer.isFailing = true;
+  await openSavedScreen(['A']);
+  await pressControl(testId);
+  expect(screen.getByTestId('transfer-report')).toHaveTextContent(message);
+});

@@ -1,0 +1,130 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect, test, type Page } from '@playwright/test';
+import { readFileSync } from 'node:fs';
+import { createReading, createReadings, formatReadingsFile } from '../readings/createReadings';
+import {
+  dragWithFinger,
+  dragWithMouse,
+  enterTempo,
+  importFile,
+  saveWithLabel,
+  waitForStoredText,
+  writeStoredFiles,
+} from './readings';
+
+const THREE_READINGS = createReadings(['Opener', 'Café del Mar', 'Closer']);
+
+async function openSavedScreen(page: Page, fileText = formatReadingsFile(THREE_READINGS)) {
+  await writeStoredFiles(page, { 'readings.json': fileText });
+  await page.goto('/');
+  await page.getByTestId('open-saved').click();
+  return page.getByTestId('reading-row');
+}
+
+test('a fresh install shows the empty state, which leads to Live', async ({ page }) => {
+  await page.goto('/');
+  await page.getByTestId('tab-tap').click();
+  await page.getByTestId('open-saved').click();
+  await expect(page.getByText('No saved tempos yet')).toBeVisible();
+  await page.getByRole('button', { name: 'Go to Live' }).click();
+  await expect(page.getByTestId('tab-live')).toHaveAttribute('aria-selected', 'true');
+});
+
+test.describe('Save', () => {
+  test.beforeEach(async ({ page }) => {
+    await page.goto('/');
+    await enterTempo(page, 120);
+  });
+
+  test('stores a reading whose edited label survives a restart', async ({ page }) => {
+    await saveWithLabel(page, 'tap', 'Warmup');
+    await page.getByTestId('open-saved').click();
+    await page.getByRole('button', { name: /^120\.0 beats per minute, Warmup/ }).click();
+    await page.getByTestId('label-input').fill('Cooldown');
+    await page.getByTestId('label-done').click();
+    await waitForStoredText(page, 'readings.json', 'Cooldown');
+    await page.reload();
+    await page.getByTestId('open-saved').click();
+    await expect(page.getByTestId('reading-row')).toHaveText([/Cooldown/]);
+  });
+
+  test('takes a label from the keyboard alone, several times in a row', async ({ page }) => {
+    await page.getByTestId('tap-save').focus();
+    for (const label of ['Side A', 'Side B']) {
+      await page.keyboard.press('Enter');
+      await expect(page.getByTestId('label-input')).toBeFocused();
+      await page.keyboard.type(`${label}\n`);
+      await expect(page.getByTestId('tap-save')).toBeFocused();
+    }
+    await page.getByTestId('open-saved').click();
+    await expect(page.getByTestId('reading-row')).toHaveText([/Side B/, /Side A/]);
+  });
+
+  test("keeps the reading and the typed text after the browser's Back", async ({ page }) => {
+    await page.getByTestId('tap-save').click();
+    await page.getByTestId('label-input').fill('Half typed');
+    await page.goBack();
+    await page.getByTestId('open-saved').click();
+    await expect(page.getByTestId('reading-row')).toHaveText([/Half typed/]);
+  });
+});
+
+test('a swipe deletes a reading and Undo restores its position', async ({ page }) => {
+  const rows = await openSavedScreen(page);
+  await dragWithMouse(rows.nth(1), -160);
+  await page.getByTestId('undo-delete').click();
+  await expect(rows).toHaveText([/Opener/, /Café/, /Closer/]);
+});
+
+test.describe('on a touch screen', () => {
+  test.use({ hasTouch: true });
+
+  test('a swipe deletes a reading', async ({ page }) => {
+    const rows = await openSavedScreen(page);
+    await dragWithFinger(rows.first(), -160);
+    await expect(rows).toHaveText([/Café/, /Closer/]);
+  });
+
+  test('a vertical drag scrolls and deletes nothing', async ({ page }) => {
+    const readings = Array.from({ length: 30 }, (_, index) => createReading(index));
+    const rows = await openSavedScreen(page, formatReadingsFile(readings));
+    await expect(rows).toHaveCount(30);
+    await dragWithFinger(rows.nth(5), -110, -400);
+    await expect(page.getByTestId('saved-search')).not.toBeInViewport();
+    await expect(page.getByTestId('saved-count')).toHaveText('30 readings');
+  });
+});
+
+test('search narrows the list', async ({ page }) => {
+  const rows = await openSavedScreen(page);
+  await page.getByTestId('saved-search').pressSequentially('CAFE');
+  await expect(rows).toHaveText([/Café del Mar/]);
+});
+
+test('a search without a match offers the whole list', async ({ page }) => {
+  const rows = await openSavedScreen(page);
+  await page.getByTestId('saved-search').fill('polka');
+  await page.getByRole('button', { name: 'Show all readings' }).click();
+  await expect(rows).toHaveCount(3);
+});
+
+test('a file imported into a fresh install is exported unchanged', async ({ page }) => {
+  const csv = readFileSync('test/fixtures/readings-v1.csv');
+  await page.goto('/');
+  await page.getByTestId('open-saved').click();
+  await importFile(page, csv);
+  await expect(page.getByTestId('transfer-report')).toContainText('Added 5 readings.');
+  await page.keyboard.press('Escape');
+  const downloadPromise = page.waitForEvent('download');
+  await page.getByTestId('saved-export').click();
+  expect(readFileSync(await (await downloadPromise).path())).toEqual(csv);
+});
+
+test('the list and the edit sheet have no accessibility violations', async ({ page }) => {
+  const rows = await openSavedScreen(page);
+  await expect(rows).toHaveCount(3);
+  expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
+  await rows.first().press('Enter');
+  await expect(page.getByTestId('edit-sheet')).toBeVisible();
+  expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
+});
