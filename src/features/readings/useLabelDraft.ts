@@ -1,5 +1,5 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
-import { useAppDispatch, useAppNavigation } from '../../app/hooks';
+import { useAppDispatch } from '../../app/hooks';
 import { useServices } from '../../services/ServicesContext';
 import { limitLabelEdit } from './label';
 import type { Reading } from './reading';
@@ -13,7 +13,6 @@ const TYPING_PAUSE_MS = 1000;
  */
 export function useLabelDraft({ id, label }: Reading) {
   const dispatch = useAppDispatch();
-  const navigation = useAppNavigation();
   const { device } = useServices();
   const [text, setText] = useState(label);
   const uncommittedText = useRef<string | null>(null);
@@ -24,7 +23,8 @@ export function useLabelDraft({ id, label }: Reading) {
     uncommittedText.current = null;
   }, [dispatch, id]);
 
-  useEffect(() => navigation.addListener('beforeRemove', commitText), [navigation, commitText]);
+  // The cleanup runs when the sheet unmounts.
+  useEffect(() => commitText, [commitText]);
   useEffect(() => device.subscribeToForeground(commitText), [device, commitText]);
   useEffect(() => {
     const timer = setTimeout(commitText, TYPING_PAUSE_MS);
