@@ -3,6 +3,7 @@ import { Button, type ButtonProps } from './Button';
 
 const REPEAT_DELAY_MS = 400;
 const REPEAT_INTERVAL_MS = 100;
+const ACTIVATION_KEYS = [' ', 'Enter'];
 
 interface RepeatButtonProps extends Omit<ButtonProps, 'onPress' | 'isLabelHidden'> {
   onStep: () => void;
@@ -30,6 +31,12 @@ export function RepeatButton({ onStep, ...buttonProps }: RepeatButtonProps) {
       onPress={onStep}
       onLongPress={() => {
         onStep();
+        setIsRepeating(true);
+      }}
+      onKeyDown={(event) => {
+        // A keyboard gives no long press; its auto-repeat starts ours instead.
+        if (!event.repeat || !ACTIVATION_KEYS.includes(event.key)) return;
+        event.preventDefault();
         setIsRepeating(true);
       }}
       onPressOut={() => setIsRepeating(false)}

@@ -40,9 +40,13 @@ export function PracticeButton() {
       <Surface name="button" style={styles.face}>
         <View style={styles.text}>
           <Text variant="label">{title}</Text>
-          <Text variant="caption" tone="muted">
-            {phrases.join(' · ')}
-          </Text>
+          <View style={styles.phrases}>
+            {phrases.map((phrase, index) => (
+              <Text key={phrase} variant="caption" tone="muted">
+                {index < phrases.length - 1 ? `${phrase} ·` : phrase}
+              </Text>
+            ))}
+          </View>
         </View>
         <Icon glyph={ChevronRight} tone="muted" />
       </Surface>
@@ -60,4 +64,6 @@ const styles = StyleSheet.create({
     paddingVertical: 6,
   },
   text: { flex: 1 },
+  // Lines break between phrases, not inside one.
+  phrases: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs },
 });

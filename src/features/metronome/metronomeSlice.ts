@@ -49,10 +49,10 @@ function getTempo(state: MetronomeState): number {
   return state.rampBpm ?? state.settings.bpm;
 }
 
+/** A running ramp starts again from `bpm`. */
 function setTempo(state: MetronomeState, bpm: number): void {
-  const validBpm = clampBpm(Math.round(bpm));
-  if (state.rampBpm === null) state.settings.bpm = validBpm;
-  else state.rampBpm = validBpm;
+  state.settings.bpm = clampBpm(Math.round(bpm));
+  state.rampBpm = null;
 }
 
 function stopPlaying(state: MetronomeState, reason: MetronomeState['stopReason']): void {
@@ -78,13 +78,14 @@ export const metronomeSlice = createSlice({
       if ('hasRamp' in changes || 'bpm' in changes) state.rampBpm = null;
       Object.assign(state.settings, changes);
     },
-    tempoStepped: (state, { payload: stepBpm }: PayloadAction<number>) =>
-      setTempo(state, getTempo(state) + stepBpm),
+    tempoStepped(state, { payload: stepBpm }: PayloadAction<number>) {
+      if (state.rampBpm === null) setTempo(state, state.settings.bpm + stepBpm);
+      else state.rampBpm = clampBpm(state.rampBpm + stepBpm);
+    },
     tempoTyped: (state, { payload: bpm }: PayloadAction<number>) => setTempo(state, bpm),
     tempoSent(state, { payload: bpm }: PayloadAction<number>) {
       state.settings.hasRamp = false;
       state.settings.hasSilentBars = false;
-      state.rampBpm = null;
       state.stopReason = null;
       setTempo(state, bpm);
     },
