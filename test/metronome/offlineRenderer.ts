@@ -7,6 +7,7 @@ import { addClickPlaybackListeners } from '../../src/features/metronome/clickPla
 import type { MetronomeSettings } from '../../src/features/metronome/metronomeSettings';
 import { metronomeSlice, settingsChanged } from '../../src/features/metronome/metronomeSlice';
 import { createTempoDetector } from '../../src/tempo/tempoDetector';
+import type { TempoEstimate } from '../../src/tempo/tempoEstimate';
 import { createOnsetFinder, type Onset } from './clickOnsets';
 
 export interface Scenario {
@@ -97,9 +98,9 @@ export async function renderOnsets(scenario: Scenario): Promise<Onset[]> {
   return onsets;
 }
 
-export async function detectRenderedTempo(scenario: Scenario): Promise<number | null> {
-  let bpm: number | null = null;
-  const detector = createTempoDetector((estimate) => (bpm = estimate.bpm));
+export async function detectRenderedTempo(scenario: Scenario): Promise<TempoEstimate> {
+  const estimates: TempoEstimate[] = [];
+  const detector = createTempoDetector((estimate) => estimates.push(estimate));
   detector.processFrame(await renderSamples(scenario), CLICK_SAMPLE_RATE);
-  return bpm;
+  return estimates.at(-1)!;
 }
