@@ -1,7 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { MIN_TARGET_SIZE, spacing } from './metrics';
 import { Text } from './Text';
+
+/** Leaves room for a stepper in a card on a sheet, in a window 320 points wide. */
+const MIN_LABEL_WIDTH = 80;
 
 interface SettingRowProps {
   label: string;
@@ -11,9 +14,10 @@ interface SettingRowProps {
 }
 
 export function SettingRow({ label, description, children }: SettingRowProps) {
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.row}>
-      <View style={styles.text}>
+      <View style={[styles.text, { flexBasis: MIN_LABEL_WIDTH * fontScale }]}>
         <Text variant="label">{label}</Text>
         {description && (
           <Text variant="caption" tone="muted">
@@ -35,5 +39,5 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     minHeight: MIN_TARGET_SIZE,
   },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
+  text: { flexGrow: 1, flexShrink: 1 },
 });

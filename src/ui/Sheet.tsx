@@ -16,12 +16,14 @@ interface SheetProps {
   onDismiss?: () => void;
   /** Stays visible while `children` scroll. */
   footer?: ReactNode;
+  /** For content that grows or shrinks, which would otherwise move the controls above it. */
+  hasFixedHeight?: boolean;
   children: ReactNode;
   testID?: string;
 }
 
 /** A panel at the bottom of the screen, over a scrim. It fills its parent. */
-export function Sheet({ title, onDismiss, footer, children, testID }: SheetProps) {
+export function Sheet({ title, onDismiss, footer, hasFixedHeight, children, testID }: SheetProps) {
   const { t } = useTranslation();
   const { scrimColor } = useSkin();
   return (
@@ -47,7 +49,7 @@ export function Sheet({ title, onDismiss, footer, children, testID }: SheetProps
             aria-modal
             aria-label={title}
             onAccessibilityEscape={onDismiss}
-            style={styles.panel}
+            style={[styles.panel, hasFixedHeight && styles.fixedHeight]}
           >
             <Header title={title}>
               {onDismiss && (
@@ -75,5 +77,7 @@ const styles = StyleSheet.create({
   safeArea: { flex: 1, justifyContent: 'flex-end', padding: spacing.sm, pointerEvents: 'box-none' },
   position: { flexShrink: 1, width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
   panel: { flexShrink: 1, paddingTop: spacing.xs, paddingBottom: spacing.sm },
+  // The panel shrinks to fit a shorter window.
+  fixedHeight: { height: 860 },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
 });

@@ -106,6 +106,7 @@ export function PracticeSheet({ navigation }: RootScreenProps<'Practice'>) {
       testID="practice-sheet"
       title={t('metronome.practice.title')}
       onDismiss={navigation.goBack}
+      hasFixedHeight
       footer={
         <View style={styles.footer}>
           <PlayToggle testID="practice-toggle" style={styles.footerButton} />
