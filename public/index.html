@@ -39,13 +39,13 @@
       * {
         touch-action: manipulation;
       }
-      /* White between black shows on any skin. The id outranks React Native Web's classes. */
-      #root :focus-visible {
-        outline: 2px solid #fff;
+      /* White between black shows on any skin. A skin's own shadows are inline styles. */
+      :focus-visible {
+        outline: 2px solid #fff !important;
         outline-offset: 0;
         box-shadow:
           0 0 0 4px #000,
-          inset 0 0 0 2px #000;
+          inset 0 0 0 2px #000 !important;
       }
       noscript {
         display: block;

@@ -5,12 +5,17 @@ import { writeServiceWorker } from './serviceWorker';
 
 const OUTPUT_DIRECTORY = 'dist';
 
+const EXPORT_ENVIRONMENT = {
+  // Relative URLs let one build run from any directory of a server.
+  WEB_BASE_URL: '.',
+  EXPO_NO_TELEMETRY: '1',
+};
+
 function exportWebApp(): void {
   const expoArguments = ['export', '--platform', 'web', '--output-dir', OUTPUT_DIRECTORY];
   execFileSync(process.execPath, [require.resolve('expo/bin/cli'), ...expoArguments], {
     stdio: 'inherit',
-    // Relative URLs let one build run from any directory of a server.
-    env: { ...process.env, WEB_BASE_URL: '.' },
+    env: { ...process.env, ...EXPORT_ENVIRONMENT },
   });
 }
 
