@@ -13,6 +13,7 @@ import { createPhoneDevice } from './phoneDevice';
 import { createPhoneFileStore } from './phoneFileStore';
 import { createPhoneFileTransfer } from './phoneFileTransfer';
 import { phoneVibrator } from './phoneVibrator';
+import { WindowBackground } from './WindowBackground';
 
 export function createPhoneAppProps(): AppProps {
   const audioSession = createAudioSession(AudioManager, Platform.OS);
@@ -37,6 +38,11 @@ export function createPhoneAppProps(): AppProps {
       }),
       createUuid: randomUUID,
     },
-    children: consentForm,
+    children: (
+      <>
+        <WindowBackground />
+        {consentForm}
+      </>
+    ),
   };
 }
