@@ -7,9 +7,9 @@ export const subscribeToSpaceBar: Device['subscribeToSpaceBar'] = (listener) => 
   function handleKeyDown(event: KeyboardEvent) {
     if (event.key === 'Tab') isNavigatingByKeyboard = true;
     if (event.key !== ' ' || (isNavigatingByKeyboard && event.target !== document.body)) return;
+    // Otherwise the page scrolls, or the control that was last clicked is pressed again.
     event.preventDefault();
-    // Stopped at the target: capturing observers get the key, the last clicked control does not.
-    event.target?.addEventListener('keydown', () => event.stopPropagation(), { once: true });
+    event.stopPropagation();
     if (!event.repeat) listener(event.timeStamp);
   }
 

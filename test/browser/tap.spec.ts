@@ -143,18 +143,23 @@ test.describe('the space bar', () => {
   });
 });
 
-test('a finger sliding on the pad does not scroll the screen', async ({ page }) => {
-  await page.setViewportSize({ width: 320, height: 400 });
-  const pad = page.getByTestId('tap-pad');
-  await pad.click({ trial: true });
-  const center = await getCenter(pad);
-  await session.send('Input.synthesizeScrollGesture', {
-    ...center,
-    yDistance: -60,
-    gestureSourceType: 'touch',
+test.describe('when the screen overflows', () => {
+  test.use({ viewport: { width: 320, height: 460 } });
+
+  test('a finger sliding on the pad does not scroll the screen', async ({ page }) => {
+    await expect(page.getByTestId('ad-slot')).toBeVisible();
+    await expect(page.getByTestId('tap-send')).not.toBeInViewport({ ratio: 1 });
+    const pad = page.getByTestId('tap-pad');
+    await pad.click({ trial: true });
+    const center = await getCenter(pad);
+    await session.send('Input.synthesizeScrollGesture', {
+      ...center,
+      yDistance: -60,
+      gestureSourceType: 'touch',
+    });
+    await expectStatus(page, '1 tap');
+    expect(await getCenter(pad)).toEqual(center);
   });
-  await expectStatus(page, '1 tap');
-  expect(await getCenter(pad)).toEqual(center);
 });
 
 for (const viewport of [
@@ -174,31 +179,33 @@ for (const viewport of [
         });
       }).toPass();
     });
-
-    test('tapping does not move the pad', async ({ page }) => {
-      const pad = page.getByTestId('tap-pad');
-      const { x, y } = (await pad.boundingBox())!;
-      for (const tap of generateTaps(120, 10)) {
-        await touchPad([tap]);
-        expect(await pad.boundingBox()).toMatchObject({ x, y });
-      }
-    });
   });
 }
 
-test("one press on the readout gives a waltz's bars per minute", async ({ page }) => {
-  await touchPad(generateTaps(87, 4));
-  await page.getByTestId('tap-readout').click();
-  await expect(page.getByTestId('units-bars-3')).toHaveText('29.0');
-  await expect(page.getByTestId('units-bars-3')).toBeInViewport();
-});
+test.describe('on a small screen', () => {
+  test.use({ viewport: { width: 320, height: 568 } });
 
-test('the units sheet has no accessibility violations on a small screen', async ({ page }) => {
-  await touchPad(generateTaps(120, 4));
-  await page.getByTestId('tap-readout').click();
-  await page.setViewportSize({ width: 320, height: 568 });
-  const { violations } = await new AxeBuilder({ page })
-    .include('[data-testid=units-sheet]')
-    .analyze();
-  expect(violations).toEqual([]);
+  test("one press on the readout gives a waltz's bars per minute", async ({ page }) => {
+    await touchPad(generateTaps(87, 4));
+    await page.getByTestId('tap-readout').click();
+    await expect(page.getByTestId('units-bars-3')).toHaveText('29.0');
+    await expect(page.getByTestId('units-bars-3')).toBeInViewport();
+  });
+
+  test('the units sheet has no accessibility violations', async ({ page }) => {
+    await touchPad(generateTaps(120, 4));
+    await page.getByTestId('tap-readout').click();
+    const { violations } = await new AxeBuilder({ page })
+      .include('[data-testid=units-sheet]')
+      .analyze();
+    expect(violations).toEqual([]);
+  });
+
+  test('tapping does not move the pad', async ({ page }) => {
+    const pad = page.getByTestId('tap-pad');
+    const { x, y } = (await pad.boundingBox())!;
+    for (const tap of generateTaps(120, 10)) await sendSpaceBar(true, tap);
+    await expect(page.getByTestId('tap-detail')).toHaveText('120.0 ±0.1 over 10 taps');
+    expect(await pad.boundingBox()).toMatchObject({ x, y });
+  });
 });

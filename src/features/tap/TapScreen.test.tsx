@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { getAnimatedStyle } from 'react-native-reanimated';
 import { renderApp } from '../../../test/renderApp';
 import { generateTaps } from '../../../test/tapRuns';
 
@@ -67,4 +68,26 @@ test('the readout opens the units sheet', () => {
   touchPad(generateTaps(87, 4));
   fireEvent.press(screen.getByTestId('tap-readout'));
   expect(screen.getByTestId('units-bars-3')).toHaveTextContent('29.0');
+});
+
+test('Send sets the metronome to the rounded tempo', () => {
+  touchPad(generateTaps(127.6, 4));
+  fireEvent.press(screen.getByTestId('tap-send'));
+  expect(screen.getByTestId('metronome-readout')).toHaveAccessibleName(/^128 /);
+});
+
+test('the units sheet sends a running cadence to the metronome', () => {
+  touchPad(generateTaps(87, 4));
+  fireEvent.press(screen.getByTestId('tap-readout'));
+  fireEvent.press(screen.getByTestId('units-send'));
+  expect(screen.getByTestId('metronome-readout')).toHaveAccessibleName(/^174 /);
+});
+
+test('the pad flashes at a tap, then fades', () => {
+  const getOpacity = () => getAnimatedStyle(screen.getByTestId('tap-flash')).opacity;
+  touchPad([0]);
+  act(() => jest.advanceTimersByTime(20));
+  expect(getOpacity()).toBeGreaterThan(0.9);
+  act(() => jest.advanceTimersByTime(300));
+  expect(getOpacity()).toBe(0);
 });

@@ -48,6 +48,7 @@ export function TapStatus() {
         testID="tap-reset"
         label={t('tap.reset')}
         disabled={tapCount === 0}
+        style={styles.reset}
         onPress={() => dispatch(resetPressed())}
       />
     </View>
@@ -56,5 +57,6 @@ export function TapStatus() {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  reset: { minWidth: 80 },
   lines: { flex: 1, gap: 2, paddingLeft: spacing.xs },
 });

@@ -1,5 +1,6 @@
+import { MS_PER_MINUTE } from '../units/tempoUnits';
 import { fitSlope, type DataPoint } from './slopeFit';
-import { getIntervals, MAX_DEVIATION_BEATS, MS_PER_MINUTE } from './tapTempo';
+import { getIntervals, MAX_DEVIATION_BEATS } from './tapTempo';
 
 const MIN_FITTED_TAP_COUNT = 7;
 /** The share of a run's taps that must be on a beat, and of its beats that must have a tap. */

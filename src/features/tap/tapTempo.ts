@@ -1,7 +1,7 @@
 import { mean, pairs, sort } from 'd3-array';
 import { clampBpm, MAX_BPM, MIN_BPM } from '../../tempo/tempoRange';
+import { MS_PER_MINUTE } from '../units/tempoUnits';
 
-export const MS_PER_MINUTE = 60_000;
 export const AVERAGED_TAP_COUNT = 8;
 /** The largest deviation from the beat that counts as timing scatter, in beats. */
 export const MAX_DEVIATION_BEATS = 0.3;

@@ -17,7 +17,7 @@ interface FigureRowProps {
 }
 
 /** Numbers side by side, each over its caption. They wrap when the text is enlarged. */
-export function FigureRow({ figures, valueVariant = 'title' }: FigureRowProps) {
+export function FigureRow({ figures, valueVariant = 'action' }: FigureRowProps) {
   const flexBasis = MIN_FIGURE_WIDTH * useWindowDimensions().fontScale;
   return (
     <View style={styles.row}>
@@ -37,6 +37,6 @@ export function FigureRow({ figures, valueVariant = 'title' }: FigureRowProps) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  figure: { flexGrow: 1, minWidth: 'auto', alignItems: 'center' },
+  figure: { flexGrow: 1, alignItems: 'center' },
   caption: { textAlign: 'center' },
 });

@@ -1,18 +1,13 @@
-import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import Equal from 'lucide-react-native/icons/equal';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Icon } from '../../ui/Icon';
 import { spacing } from '../../ui/metrics';
 import { Text } from '../../ui/Text';
 import { formatBpm, type Reading } from '../readings/reading';
 import type { PitchChange, PitchedTrack } from './pitchMatching';
 
-const ICON_BY_DIRECTION = { faster: ArrowUp, slower: ArrowDown, unchanged: Equal };
 const MIN_LABEL_WIDTH = 110;
 
-function getDirection(percent: number): keyof typeof ICON_BY_DIRECTION {
+function getDirection(percent: number): 'faster' | 'slower' | 'unchanged' {
   if (percent === 0) return 'unchanged';
   return percent > 0 ? 'faster' : 'slower';
 }
@@ -23,6 +18,7 @@ interface PitchMatchRowProps {
   pitchedTrack: PitchedTrack;
 }
 
+/** The direction is a sign and words, not an arrow: on many decks a fader moves down to speed up. */
 export function PitchMatchRow({ reading, change, pitchedTrack }: PitchMatchRowProps) {
   const { t } = useTranslation();
   const flexBasis = MIN_LABEL_WIDTH * useWindowDimensions().fontScale;
@@ -38,14 +34,11 @@ export function PitchMatchRow({ reading, change, pitchedTrack }: PitchMatchRowPr
         <Text variant="label" style={[styles.name, { flexBasis }]}>
           {t(`units.pitch.${pitchedTrack}.rowTitle`, { name })}
         </Text>
-        <View style={styles.row}>
-          <Icon glyph={ICON_BY_DIRECTION[direction]} size={18} tone="accent" />
-          <Text variant="heading" tone="accent">
-            {t(`units.pitch.percent.${direction}`, { value: Math.abs(change.percent).toFixed(1) })}
-          </Text>
-        </View>
+        <Text variant="heading" tone="accent">
+          {t(`units.pitch.percent.${direction}`, { value: Math.abs(change.percent).toFixed(1) })}
+        </Text>
       </View>
-      <Text variant="caption" tone="muted">
+      <Text variant="caption">
         {t(`units.pitch.multiples.${change.multiple}`, { instruction })}
       </Text>
     </View>
@@ -54,6 +47,6 @@ export function PitchMatchRow({ reading, change, pitchedTrack }: PitchMatchRowPr
 
 const styles = StyleSheet.create({
   match: { paddingVertical: spacing.xs },
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.xs },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
   name: { flexGrow: 1, flexShrink: 1, minWidth: 0 },
 });

@@ -1,4 +1,4 @@
-const MS_PER_MINUTE = 60_000;
+export const MS_PER_MINUTE = 60_000;
 
 /** A beat is taken to be a quarter note. */
 const BEATS_BY_NOTE_VALUE = { quarter: 1, eighth: 1 / 2, sixteenth: 1 / 4 };
