@@ -152,11 +152,12 @@ test.describe('when the screen overflows', () => {
     const pad = page.getByTestId('tap-pad');
     await pad.click({ trial: true });
     const center = await getCenter(pad);
-    await session.send('Input.synthesizeScrollGesture', {
-      ...center,
-      yDistance: -60,
-      gestureSourceType: 'touch',
-    });
+    for (const distance of [0, 20, 40, 60]) {
+      await session.send('Input.dispatchTouchEvent', {
+        type: distance === 0 ? 'touchStart' : 'touchMove',
+        touchPoints: [{ x: center.x, y: center.y - distance }],
+      });
+    }
     await expectStatus(page, '1 tap');
     expect(await getCenter(pad)).toEqual(center);
   });
