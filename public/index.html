@@ -47,6 +47,12 @@
           0 0 0 4px #000,
           inset 0 0 0 2px #000 !important;
       }
+      /* A field shows its ring after a touch too, where white would glare. */
+      #root input:focus-visible {
+        outline-color: currentColor;
+        outline-offset: -4px;
+        box-shadow: none;
+      }
       noscript {
         display: block;
         padding: 24px;

@@ -12,6 +12,7 @@ import { SettingsScreen } from '../features/settings/SettingsScreen';
 import { UnitsSheet } from '../features/units/UnitsSheet';
 import { FocusBoundary } from './FocusBoundary';
 import type { RootStackParamList } from './routes';
+import { RunningAudioBar } from './RunningAudioBar';
 import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
@@ -23,9 +24,10 @@ export function RootStack() {
   return (
     <Stack.Navigator
       screenOptions={{ headerShown: false }}
-      screenLayout={({ children }) => (
+      screenLayout={({ route, children }) => (
         <FocusBoundary>
           <StorageNoticeLayout>{children}</StorageNoticeLayout>
+          {route.name !== 'Tabs' && <RunningAudioBar />}
         </FocusBoundary>
       )}
     >

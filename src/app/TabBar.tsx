@@ -1,23 +1,20 @@
-import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { LucideIcon } from 'lucide-react-native';
 import Activity from 'lucide-react-native/icons/activity';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import Metronome from 'lucide-react-native/icons/metronome';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { selectIsLiveActive } from '../features/live/liveSelectors';
 import { selectIsClickPlaying } from '../features/metronome/metronomeSlice';
 import { Icon } from '../ui/Icon';
 import { Lamp } from '../ui/Lamp';
-import { COMPACT_FONT_SCALE_LIMIT, spacing } from '../ui/metrics';
-import { Surface, useToneColor } from '../ui/Surface';
+import { COMPACT_FONT_SCALE_LIMIT } from '../ui/metrics';
+import { useToneColor } from '../ui/Surface';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
-import { useLayoutMode } from '../ui/useLayoutMode';
 import { useAppSelector } from './hooks';
 import type { RootState } from './rootReducer';
 import type { TabParamList } from './routes';
-import { TabColumn } from './TabColumn';
 
 interface TabDefinition {
   name: keyof TabParamList;
@@ -39,7 +36,6 @@ interface TabButtonProps {
 
 function TabButton({ tab, isSelected, onPress }: TabButtonProps) {
   const { t } = useTranslation();
-  const { isTwoColumn } = useLayoutMode();
   const isRunning = useAppSelector(tab.selectIsRunning);
   const accentColor = useToneColor('accent');
   const title = t(`common.screens.${tab.name}`);
@@ -52,7 +48,7 @@ function TabButton({ tab, isSelected, onPress }: TabButtonProps) {
       aria-selected={isSelected}
       aria-label={isRunning ? t('common.runningTab', { tab: title }) : title}
       onPress={onPress}
-      style={[styles.button, isTwoColumn && styles.inlineButton]}
+      style={styles.button}
     >
       {isSelected && <View style={[styles.selectionMark, { backgroundColor: accentColor }]} />}
       <View>
@@ -70,28 +66,32 @@ function TabButton({ tab, isSelected, onPress }: TabButtonProps) {
   );
 }
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
-  const selectedName = state.routes[state.index].name;
+interface TabBarProps {
+  selectedName: keyof TabParamList;
+  onSelect: (name: keyof TabParamList) => void;
+  style: StyleProp<ViewStyle>;
+}
+
+export function TabBar({ selectedName, onSelect, style }: TabBarProps) {
   return (
-    <Surface name="tabBar" role="navigation" style={{ paddingBottom: insets.bottom }}>
-      <TabColumn role="tablist" style={styles.row}>
+    <View role="navigation" style={style}>
+      <View role="tablist" style={styles.row}>
         {TABS.map((tab) => (
           <TabButton
             key={tab.name}
             tab={tab}
             isSelected={tab.name === selectedName}
-            onPress={() => navigation.navigate(tab.name)}
+            onPress={() => onSelect(tab.name)}
           />
         ))}
-      </TabColumn>
-    </Surface>
+      </View>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   button: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2, paddingVertical: 7 },
-  inlineButton: { flexDirection: 'row', gap: spacing.md },
   selectionMark: { position: 'absolute', top: 0, width: 40, height: 3 },
-  runningLamp: { position: 'absolute', top: -1, right: -9 },
+  runningLamp: { position: 'absolute', top: 2, right: -12 },
 });

@@ -1,13 +1,12 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { StyleSheet } from 'react-native';
-import { BannerSlot } from '../features/ads/BannerSlot';
 import { InteractionBoundary } from '../features/ads/InteractionBoundary';
 import { LiveScreen } from '../features/live/LiveScreen';
 import { MetronomeScreen } from '../features/metronome/MetronomeScreen';
 import { TapScreen } from '../features/tap/TapScreen';
 import { Surface } from '../ui/Surface';
+import { BottomBar } from './BottomBar';
 import type { TabParamList } from './routes';
-import { TabBar } from './TabBar';
 import { TabColumn } from './TabColumn';
 import { TabHeader } from './TabHeader';
 
@@ -33,12 +32,7 @@ export function Tabs() {
           {children}
         </TabColumn>
       )}
-      tabBar={(props) => (
-        <>
-          <BannerSlot openTab={props.state.routes[props.state.index].name as keyof TabParamList} />
-          <TabBar {...props} />
-        </>
-      )}
+      tabBar={(props) => <BottomBar {...props} />}
     >
       <Tab.Screen name="Live" component={LiveScreen} />
       <Tab.Screen name="Tap" component={TapScreen} />

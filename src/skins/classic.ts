@@ -174,6 +174,7 @@ export const classic: Skin = {
       { step: 10, length: 12, width: 1.3, color: INK },
       { step: 20, length: 17, width: 2.4, color: INK },
     ],
+    numeralStep: 20,
     numerals: { radius: 123, fontFamily: 'Besley_700Bold', fontSize: 15 },
     tempoTerms: { radius: 86, fontFamily: 'Barlow_600SemiBold', fontSize: 10 },
     face: [
@@ -186,6 +187,7 @@ export const classic: Skin = {
       { path: needlePath, fill: VERMILION },
       { path: drawPolygon([177, 184], [183, 184], [186, 222], [174, 222]), fill: INK },
     ],
+    needleColor: VERMILION,
     hub: [
       { path: drawCircle(gaugePivot, 23), fill: INK, opacity: 0.2, offset: { x: 1, y: 2.5 } },
       { path: drawCircle(gaugePivot, 22), fill: brassPlate },

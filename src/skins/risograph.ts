@@ -85,8 +85,14 @@ export const risograph: Skin = {
   colorScheme: 'light',
   fonts: { BowlbyOne_400Regular, FamiljenGrotesk_500Medium, FamiljenGrotesk_700Bold },
   text: {
-    title: { fontFamily: POSTER_FONT, fontSize: 22, lineHeight: 32, ...offsetPinkText(2) },
-    heading: { fontFamily: POSTER_FONT, fontSize: 16, lineHeight: 25 },
+    title: {
+      fontFamily: POSTER_FONT,
+      fontSize: 22,
+      lineHeight: 32,
+      letterSpacing: 0.8,
+      ...offsetPinkText(1.5),
+    },
+    heading: { fontFamily: POSTER_FONT, fontSize: 16, lineHeight: 25, letterSpacing: 0.4 },
     action: {
       fontFamily: POSTER_FONT,
       fontSize: 22,
@@ -139,7 +145,7 @@ export const risograph: Skin = {
       ],
     },
     display: { ...onPaper, mutedColor: '#5869B4', color: '#FCF6E8', radius: 3, border: outline },
-    field: { ...onPaper, color: '#FFFDF6', radius: 3, border: outline },
+    field: { ...onPaper, mutedColor: '#6D7189', color: '#FFFDF6', radius: 3, border: outline },
     button: { ...onPaper, color: '#FCF6E8', radius: 3, border: outline, shadow: pinkShadow },
     primaryButton: {
       ...printInOneInk(BLUE_ON_PINK),
@@ -169,6 +175,7 @@ export const risograph: Skin = {
       { step: 5, length: 7, width: 2.2, color: BLUE_ON_YELLOW },
       { step: 20, length: 13, width: 5, color: BLUE_ON_YELLOW },
     ],
+    numeralStep: 20,
     numerals: { radius: 124, fontFamily: POSTER_FONT, fontSize: 15 },
     face: [
       {
@@ -192,6 +199,7 @@ export const risograph: Skin = {
       { path: needlePath, fill: PAPER, stroke: PAPER, strokeWidth: 3, offset: { x: 2, y: 0 } },
       { path: needlePath, fill: BLUE },
     ],
+    needleColor: PINK_ON_YELLOW,
     hub: [
       { path: drawCircle(gaugePivot, 19), fill: PAPER, offset: { x: 2, y: 1.5 } },
       { path: drawCircle(gaugePivot, 18), fill: BLUE },
@@ -224,7 +232,7 @@ export const risograph: Skin = {
     body: [
       { path: drawCircle({ x: 130, y: 134 }, 122), fill: YELLOW },
       {
-        path: drawHalftone({ x: 133, y: 137 }, 120, 7, (_distance, { y }) => (y - 40) / 220),
+        path: drawHalftone({ x: 131, y: 135 }, 119, 7, (_distance, { y }) => (y - 40) / 220),
         fill: PINK_ON_YELLOW,
       },
       { path: metronomeCase, fill: PAPER },

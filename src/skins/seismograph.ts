@@ -107,6 +107,7 @@ export const seismograph: Skin = {
       { step: 10, length: 9, width: 0.9, color: GRAPHITE },
       { step: 20, length: 14, width: 1.4, color: GRAPHITE },
     ],
+    numeralStep: 20,
     numerals: { radius: 220, fontFamily: REGULAR_FONT, fontSize: 12 },
     face: [
       { path: drawArc(gaugePivot, 246, -40, 40), stroke: GRAPHITE, strokeWidth: 0.9 },
@@ -125,6 +126,7 @@ export const seismograph: Skin = {
         fill: PEN,
       },
     ],
+    needleColor: PEN,
     hub: [],
   },
   readout: {

@@ -40,12 +40,15 @@ export interface GaugeStyle {
   radius: number;
   /** One set of marks for every `step` BPM. */
   ticks: { step: number; length: number; width: number; color: string }[];
+  numeralStep: number;
   numerals: { radius: number; fontFamily: string; fontSize: number };
   /** Italian tempo terms along the scale. */
   tempoTerms?: { radius: number; fontFamily: string; fontSize: number };
   face: Shape[];
   /** Drawn pointing at 12 o'clock. */
   needle: Shape[];
+  /** For the plain needle of the edgewise meter. */
+  needleColor: string;
   /** Drawn over the needle. */
   hub: Shape[];
 }

@@ -5,6 +5,7 @@ import { spacing } from './metrics';
 import { Surface, type Tone } from './Surface';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
+import { useLayoutMode } from './useLayoutMode';
 
 const SURFACE_BY_VARIANT = {
   secondary: 'button',
@@ -33,10 +34,14 @@ export function ButtonFace({
   size = 'regular',
   tone,
 }: ButtonFaceProps) {
+  const { isShort } = useLayoutMode();
+  const largeStyle = { minHeight: isShort ? 52 : 62 };
   const isLarge = size === 'large';
   return (
-    <Surface name={SURFACE_BY_VARIANT[variant]} style={[styles.face, isLarge && styles.large]}>
-      {icon && <Icon glyph={icon} size={isLarge ? 24 : 19} tone={tone} />}
+    <Surface name={SURFACE_BY_VARIANT[variant]} style={[styles.face, isLarge && largeStyle]}>
+      {icon && (
+        <Icon glyph={icon} size={isLarge ? 24 : 19} tone={tone} isFilled={variant === 'active'} />
+      )}
       {!isLabelHidden && (
         <Text variant={isLarge ? 'action' : 'label'} tone={tone} style={styles.label}>
           {label}
@@ -67,6 +72,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
   },
-  large: { minHeight: 62 },
   label: { flexShrink: 1, textAlign: 'center' },
 });

@@ -2,14 +2,14 @@ import { range } from 'd3-array';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text as SvgText } from 'react-native-svg';
+import type { Point } from '../skins/artwork';
 import { drawRadialLines, getPolarPoint } from '../skins/paths';
 import type { GaugeStyle } from '../skins/skin';
-import { useSkin } from '../skins/SkinContext';
 import { MAX_BPM, MIN_BPM } from '../tempo/tempoRange';
 import { Artwork } from './Artwork';
 import { createGaugeScale } from './gaugeScale';
+import { useToneColor } from './Surface';
 
-const NUMERAL_STEP = 20;
 /** Distance from the centre of a numeral to its baseline, in font sizes. */
 const BASELINE_OFFSET = 0.35;
 
@@ -25,16 +25,17 @@ function listScaleValues(step: number): number[] {
 }
 
 interface ScaleLabelProps {
+  pivot: Point;
   degrees: number;
   labelStyle: GaugeStyle['numerals'];
   isTangential?: boolean;
   children: string;
 }
 
-function ScaleLabel({ degrees, labelStyle, isTangential, children }: ScaleLabelProps) {
-  const { gauge, surfaces } = useSkin();
+function ScaleLabel({ pivot, degrees, labelStyle, isTangential, children }: ScaleLabelProps) {
+  const color = useToneColor('text');
   const { radius, fontFamily, fontSize } = labelStyle;
-  const { x, y } = getPolarPoint(gauge.pivot, radius, degrees);
+  const { x, y } = getPolarPoint(pivot, radius, degrees);
   return (
     <SvgText
       transform={`translate(${x} ${y}) rotate(${isTangential ? degrees : 0})`}
@@ -42,16 +43,15 @@ function ScaleLabel({ degrees, labelStyle, isTangential, children }: ScaleLabelP
       textAnchor="middle"
       fontFamily={fontFamily}
       fontSize={fontSize}
-      fill={surfaces.dial.textColor}
+      fill={color}
     >
       {children}
     </SvgText>
   );
 }
 
-export const GaugeFace = memo(function GaugeFace() {
+export const GaugeFace = memo(function GaugeFace({ gauge }: { gauge: GaugeStyle }) {
   const { t } = useTranslation();
-  const { gauge } = useSkin();
   const { pivot, radius, numerals, tempoTerms } = gauge;
   const toDegrees = createGaugeScale(gauge);
   const tickShapes = gauge.ticks.map(({ step, length, width, color }) => ({
@@ -61,14 +61,20 @@ export const GaugeFace = memo(function GaugeFace() {
   }));
   return (
     <Artwork size={gauge.size} shapes={[...gauge.face, ...tickShapes]}>
-      {listScaleValues(NUMERAL_STEP).map((bpm) => (
-        <ScaleLabel key={bpm} degrees={toDegrees(bpm)} labelStyle={numerals}>
+      {listScaleValues(gauge.numeralStep).map((bpm) => (
+        <ScaleLabel key={bpm} pivot={pivot} degrees={toDegrees(bpm)} labelStyle={numerals}>
           {String(bpm)}
         </ScaleLabel>
       ))}
       {tempoTerms &&
         TEMPO_TERMS.map(({ term, bpm }) => (
-          <ScaleLabel key={term} degrees={toDegrees(bpm)} labelStyle={tempoTerms} isTangential>
+          <ScaleLabel
+            key={term}
+            pivot={pivot}
+            degrees={toDegrees(bpm)}
+            labelStyle={tempoTerms}
+            isTangential
+          >
             {t(`common.tempoTerms.${term}`)}
           </ScaleLabel>
         ))}

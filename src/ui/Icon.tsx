@@ -7,13 +7,14 @@ interface IconProps {
   glyph: LucideIcon;
   size?: number;
   tone?: Tone;
+  isFilled?: boolean;
 }
 
-export function Icon({ glyph: Glyph, size = 22, tone = 'text' }: IconProps) {
+export function Icon({ glyph: Glyph, size = 22, tone = 'text', isFilled = false }: IconProps) {
   const color = useToneColor(tone);
   return (
     <View aria-hidden>
-      <Glyph size={size} color={color} />
+      <Glyph size={size} color={color} fill={isFilled ? color : 'none'} />
     </View>
   );
 }

@@ -8,6 +8,7 @@ import { SevenSegmentDigits } from './SevenSegmentDigits';
 import { Surface } from './Surface';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useLayoutMode } from './useLayoutMode';
 
 const NO_VALUE_TEXT = '---';
 const DIGITS_SHARE_OF_WINDOW_HEIGHT = 0.135;
@@ -38,6 +39,7 @@ export function Readout({
   children,
 }: ReadoutProps) {
   const { t } = useTranslation();
+  const { isTwoColumn } = useLayoutMode();
   const windowHeight = useWindowDimensions().height;
   const digitsHeight = Math.max(MIN_DIGITS_HEIGHT, windowHeight * DIGITS_SHARE_OF_WINDOW_HEIGHT);
   const availableAction = value === null ? undefined : action;
@@ -49,6 +51,7 @@ export function Readout({
       disabled={!availableAction}
       isDimmedWhenDisabled={false}
       onPress={availableAction?.onPress}
+      style={isTwoColumn && styles.stretched}
     >
       <Surface name="display" style={styles.panel}>
         <View style={styles.row}>
@@ -82,9 +85,10 @@ function LegendText({ children }: { children: string }) {
 }
 
 const styles = StyleSheet.create({
-  panel: { paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
-  row: { flexDirection: 'row' },
-  digits: { flex: 1, marginLeft: spacing.lg },
+  stretched: { flexGrow: 1 },
+  panel: { flexGrow: 1, paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
+  row: { flexGrow: 1, flexDirection: 'row' },
+  digits: { flex: 1, marginTop: 2, marginLeft: spacing.lg },
   legend: { minWidth: 36, alignItems: 'flex-end', paddingVertical: spacing.xs },
   actionIcon: { marginTop: 'auto' },
 });

@@ -28,7 +28,7 @@ export function TempoInstruments({ bpm, traceData }: TempoInstrumentsProps) {
 }
 
 const styles = StyleSheet.create({
-  column: { flexGrow: 1, gap: spacing.sm },
-  gauge: { flex: 2, minHeight: 56 },
+  column: { flexGrow: 3, gap: spacing.sm },
+  gauge: { flex: 2, minHeight: 54 },
   trace: { flex: 3, minHeight: 76 },
 });

@@ -1,13 +1,11 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { useAppNavigation } from '../../app/hooks';
-import { TabColumn } from '../../app/TabColumn';
 import type { Banner, BannerTab } from '../../services/adService';
-import { useSkin } from '../../skins/SkinContext';
 import { Icon } from '../../ui/Icon';
 import { COMPACT_FONT_SCALE_LIMIT, spacing } from '../../ui/metrics';
-import { Surface, useToneColor } from '../../ui/Surface';
+import { useToneColor } from '../../ui/Surface';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
 import { useValueWhenIdle } from './InteractionBoundary';
@@ -52,30 +50,27 @@ function BannerLink({ banner: { headline, body, destination } }: { banner: Banne
 }
 
 /** Takes its own height from the layout, so it covers nothing. Without a banner it has no height. */
-export function BannerSlot({ openTab }: { openTab: BannerTab }) {
+export function BannerSlot({ openTab, style }: { openTab: BannerTab; style: ViewStyle }) {
   const { t } = useTranslation();
-  const { mutedColor } = useSkin().surfaces.tabBar;
+  const borderColor = useToneColor('muted');
   // Every change of banner can move the controls above it.
   const banner = useValueWhenIdle(useBanner(openTab));
   if (!banner) return null;
   return (
-    <Surface
-      name="tabBar"
+    <View
       testID="ad-slot"
       role="complementary"
       aria-label={t('ads.slot')}
-      style={[styles.slot, { borderBottomColor: mutedColor }]}
+      style={[style, { borderColor }]}
     >
-      <TabColumn>
-        <BannerLink banner={banner} />
-      </TabColumn>
-    </Surface>
+      <BannerLink banner={banner} />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  slot: { borderBottomWidth: StyleSheet.hairlineWidth },
   banner: {
+    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,

@@ -1,6 +1,6 @@
 import MicOff from 'lucide-react-native/icons/mic-off';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useAppNavigation } from '../../app/hooks';
 import type { AudioInputError } from '../../services/audioInput';
 import { useServices } from '../../services/ServicesContext';
@@ -23,29 +23,22 @@ export function MicrophoneNotice({ error }: { error: AudioInputError }) {
 
   return (
     <Surface name="card" testID="live-error" style={styles.card}>
-      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-        {!isShort && <Icon glyph={MicOff} size={32} tone="danger" />}
-        <Text role="heading" aria-level={2} variant="heading" style={styles.centered}>
-          {t(`live.errors.${error}.title`)}
-        </Text>
-        <Text tone="muted" style={styles.centered}>
-          {t(`live.errors.${error}.body`)}
-        </Text>
-        {error === 'permissionDenied' && (
-          <Button
-            testID="live-open-settings"
-            label={t('live.openSettings')}
-            onPress={openSettings}
-          />
-        )}
-      </ScrollView>
+      {!isShort && <Icon glyph={MicOff} size={32} tone="danger" />}
+      <Text role="heading" aria-level={2} variant="heading" style={styles.centered}>
+        {t(`live.errors.${error}.title`)}
+      </Text>
+      <Text tone="muted" style={styles.centered}>
+        {t(`live.errors.${error}.body`)}
+      </Text>
+      {error === 'permissionDenied' && (
+        <Button testID="live-open-settings" label={t('live.openSettings')} onPress={openSettings} />
+      )}
     </Surface>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, flexShrink: 1 },
-  content: {
+  card: {
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',

@@ -12,6 +12,8 @@ export const common = {
   save: 'Save',
   sendToMetronome: 'Send to metronome',
   runningTab: '{{tab}}, running',
+  microphoneIsOn: 'The microphone is on',
+  metronomeIsPlaying: 'The metronome is playing',
   screens: {
     Live: 'Live',
     Tap: 'Tap',

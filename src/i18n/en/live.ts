@@ -5,7 +5,6 @@ export const live = {
   confidence: 'Confidence',
   rivals: 'Could also be',
   useRival: '{{value}} beats per minute, use this tempo instead',
-  stopListening: 'The microphone is on. Stop listening',
   status: {
     ready: 'Play some music, then press Start.',
     permission: 'Waiting for the microphone…',

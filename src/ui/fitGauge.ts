@@ -1,0 +1,48 @@
+import type { Size } from '../skins/artwork';
+import { drawPolyline } from '../skins/paths';
+import type { GaugeStyle } from '../skins/skin';
+
+/** Below this scale the numerals of a skin's own gauge are too small to read. */
+const MIN_LEGIBLE_SCALE = 0.62;
+
+const EDGEWISE = {
+  radiusPerWidth: 3,
+  sideMargin: 34,
+  contentHeight: 34,
+  tickScale: 0.7,
+  numeralOffset: 22,
+  numeralSize: 12,
+  numeralStep: 40,
+};
+
+/** The skin's gauge or, in a space too low for it, a flat edgewise meter in the same style. */
+export function fitGauge(gauge: GaugeStyle, space: Size): GaugeStyle {
+  const isMeasured = space.width > 0;
+  if (!isMeasured || space.height / gauge.size.height >= MIN_LEGIBLE_SCALE) return gauge;
+
+  const radius = EDGEWISE.radiusPerWidth * space.width;
+  const x = space.width / 2;
+  const top = (space.height - EDGEWISE.contentHeight) / 2;
+  const needlePath = drawPolyline([x, top - 3], [x, 2 * space.height]);
+  return {
+    size: space,
+    pivot: { x, y: top + radius },
+    radius,
+    sweepDegrees: (360 / Math.PI) * Math.asin((x - EDGEWISE.sideMargin) / radius),
+    ticks: gauge.ticks.map((tick) => ({
+      ...tick,
+      length: tick.length * EDGEWISE.tickScale,
+      width: tick.width * EDGEWISE.tickScale,
+    })),
+    numeralStep: EDGEWISE.numeralStep,
+    numerals: {
+      ...gauge.numerals,
+      radius: radius - EDGEWISE.numeralOffset,
+      fontSize: EDGEWISE.numeralSize,
+    },
+    face: [],
+    needle: [{ path: needlePath, stroke: gauge.needleColor, strokeWidth: 3 }],
+    needleColor: gauge.needleColor,
+    hub: [],
+  };
+}
