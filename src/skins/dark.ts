@@ -53,7 +53,7 @@ function drawRecord(center: Point, labelRadius: number, radius: number): Shape[]
   ];
 }
 
-const gaugePivot = { x: 180, y: 172 };
+const gaugePivot = { x: 180, y: 182 };
 const padCenter = { x: 150, y: 150 };
 const metronomePivot = { x: 130, y: 258 };
 
@@ -80,7 +80,7 @@ export const dark: Skin = {
     tabBar: { ...onBlack, color: BLACK, radius: 0, shadow: `0 -1px 0 ${EDGE}` },
     sheet: { ...onBlack, color: BLACK, radius: 26, border: { color: '#394549', width: 1 } },
     card: { ...onBlack, color: PANEL, radius: 18, border: edge },
-    dial: { ...onBlack, color: BLACK, radius: 22 },
+    dial: { ...onBlack, color: BLACK, radius: 22, border: edge },
     display: {
       ...onBlack,
       textColor: GREEN,
@@ -97,7 +97,7 @@ export const dark: Skin = {
   scrimColor: '#000000CC',
   lamp: { offColor: '#323D41', onColor: GREEN, accentColor: CORAL, radius: 99 },
   gauge: {
-    size: { width: 360, height: 280 },
+    size: { width: 360, height: 284 },
     pivot: gaugePivot,
     sweepDegrees: 243,
     radius: 164,
@@ -109,7 +109,7 @@ export const dark: Skin = {
     numeralStep: 20,
     numerals: { radius: 127, fontFamily: BOLD_FONT, fontSize: 19 },
     face: drawRecord(gaugePivot, 32, 101),
-    needle: drawGlowingLine(drawPolyline([180, 10], [180, 140]), 4),
+    needle: drawGlowingLine(drawPolyline([180, 20], [180, 150]), 4),
     needleColor: GREEN,
     hub: [
       { path: drawCircle(gaugePivot, 32), fill: BLACK, stroke: GREEN, strokeWidth: 2 },

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { MIN_TARGET_SIZE, spacing } from './metrics';
 import { Text } from './Text';
+import { useTextScale } from './textScale';
 
 /** Leaves room for a stepper in a card on a sheet, in a window 320 points wide. */
 const MIN_LABEL_WIDTH = 80;
@@ -14,10 +15,10 @@ interface SettingRowProps {
 }
 
 export function SettingRow({ label, description, children }: SettingRowProps) {
-  const { fontScale } = useWindowDimensions();
+  const textScale = useTextScale();
   return (
     <View style={styles.row}>
-      <View style={[styles.text, { flexBasis: MIN_LABEL_WIDTH * fontScale }]}>
+      <View style={[styles.text, { flexBasis: MIN_LABEL_WIDTH * textScale }]}>
         <Text variant="label">{label}</Text>
         {description && (
           <Text variant="caption" tone="muted">

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { COMPACT_FONT_SCALE_LIMIT, spacing } from '../../ui/metrics';
 import { Surface } from '../../ui/Surface';
 import { Text } from '../../ui/Text';
+import { useTextScale } from '../../ui/textScale';
 import { formatBpm, type Reading } from './reading';
 import { ReadingOrigin } from './ReadingOrigin';
 
@@ -10,7 +11,7 @@ const MIN_DETAILS_WIDTH = 120;
 
 export function ReadingCard({ reading }: { reading: Reading }) {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
+  const textScale = useTextScale();
   return (
     <Surface name="card" style={styles.card}>
       <Surface name="display" style={styles.display}>
@@ -19,7 +20,7 @@ export function ReadingCard({ reading }: { reading: Reading }) {
         </Text>
       </Surface>
       {/* With large text the details wrap under the tempo. */}
-      <View style={[styles.details, { flexBasis: MIN_DETAILS_WIDTH * fontScale }]}>
+      <View style={[styles.details, { flexBasis: MIN_DETAILS_WIDTH * textScale }]}>
         <Text variant="label" tone={reading.label ? 'text' : 'muted'} style={styles.label}>
           {reading.label || t('readings.noLabel')}
         </Text>

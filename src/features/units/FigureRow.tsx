@@ -1,7 +1,8 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { TextVariant } from '../../skins/skin';
 import { spacing } from '../../ui/metrics';
 import { Text } from '../../ui/Text';
+import { useTextScale } from '../../ui/textScale';
 
 const MIN_FIGURE_WIDTH = 72;
 
@@ -18,7 +19,7 @@ interface FigureRowProps {
 
 /** Numbers side by side, each over its caption. They wrap when the text is enlarged. */
 export function FigureRow({ figures, valueVariant = 'action' }: FigureRowProps) {
-  const flexBasis = MIN_FIGURE_WIDTH * useWindowDimensions().fontScale;
+  const flexBasis = MIN_FIGURE_WIDTH * useTextScale();
   return (
     <View style={styles.row}>
       {figures.map(({ testID, value, caption }) => (

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../ui/metrics';
 import { Text } from '../../ui/Text';
+import { useTextScale } from '../../ui/textScale';
 import { formatBpm, type Reading } from '../readings/reading';
 import type { PitchChange, PitchedTrack } from './pitchMatching';
 
@@ -21,7 +22,7 @@ interface PitchMatchRowProps {
 /** The direction is a sign and words, not an arrow: on many decks a fader moves down to speed up. */
 export function PitchMatchRow({ reading, change, pitchedTrack }: PitchMatchRowProps) {
   const { t } = useTranslation();
-  const flexBasis = MIN_LABEL_WIDTH * useWindowDimensions().fontScale;
+  const flexBasis = MIN_LABEL_WIDTH * useTextScale();
   const direction = getDirection(change.percent);
   const name = reading.label || t('units.title', { value: formatBpm(reading.bpm) });
   const instruction = t(`units.pitch.instructions.${direction}`, {
