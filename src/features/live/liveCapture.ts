@@ -1,5 +1,5 @@
-import type { Action } from '@reduxjs/toolkit';
 import { audioInterrupted } from '../../app/audioEvents';
+import { addAudioTaskListener, type AudioTask } from '../../app/audioTask';
 import type { AddListener, ListenerApi } from '../../app/storeTypes';
 import { selectPreferredRangeId } from '../settings/settingsSlice';
 import { selectIsLiveActive } from './liveSelectors';
@@ -21,15 +21,8 @@ async function waitForForeground(api: ListenerApi): Promise<boolean> {
 }
 
 /** Runs one capture from the permission request until the microphone is released. */
-async function runCapture(api: ListenerApi, captureId: number): Promise<void> {
+async function runCapture({ api, isCurrent, dispatchIfCurrent }: AudioTask): Promise<void> {
   const { audioInput } = api.extra;
-  const isCurrent = () =>
-    selectIsLiveActive(api.getState()) && api.getState().live.captureId === captureId;
-  const dispatchIfCurrent = (action: Action) => {
-    if (isCurrent()) api.dispatch(action);
-  };
-
-  if (!isCurrent()) return;
   const permission = await audioInput.requestPermission();
   if (permission.isErr()) return dispatchIfCurrent(captureFailed(permission.error));
   if (!(await waitForForeground(api))) dispatchIfCurrent(foregroundTimedOut());
@@ -58,16 +51,9 @@ async function runCapture(api: ListenerApi, captureId: number): Promise<void> {
 
 /** Keeps the microphone open exactly while the live slice is active. */
 export function addLiveCaptureListener(addListener: AddListener): void {
-  // Captures run in sequence, so that quick Start and Stop presses never overlap two of them.
-  let previousCapture: Promise<unknown> = Promise.resolve();
-  addListener({
-    predicate: (_action, state, previousState) =>
-      state.live.captureId !== previousState.live.captureId,
-    effect(_action, api) {
-      const { captureId } = api.getState().live;
-      const capture = previousCapture.then(() => runCapture(api, captureId));
-      previousCapture = Promise.allSettled([capture]);
-      return capture;
-    },
-  });
+  addAudioTaskListener(
+    addListener,
+    (state) => (selectIsLiveActive(state) ? state.live.captureId : null),
+    runCapture,
+  );
 }

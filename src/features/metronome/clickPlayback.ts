@@ -1,7 +1,8 @@
 import type { Action } from '@reduxjs/toolkit';
 import { audioInterrupted } from '../../app/audioEvents';
+import { addAudioTaskListener, type AudioTask } from '../../app/audioTask';
 import type { RootState } from '../../app/rootReducer';
-import type { AddListener, ListenerApi } from '../../app/storeTypes';
+import type { AddListener } from '../../app/storeTypes';
 import { createClickScheduler, type ClickScheduler } from './clickScheduler';
 import { createClockWatchdog } from './clockWatchdog';
 import {
@@ -22,16 +23,7 @@ export function addClickPlaybackListeners(addListener: AddListener): void {
   let activeScheduler: ClickScheduler | null = null;
 
   /** Runs one playback from opening the output until it is closed. */
-  async function runPlayback(api: ListenerApi, playbackId: number): Promise<void> {
-    const isCurrent = () => {
-      const { metronome } = api.getState();
-      return metronome.isPlaying && metronome.playbackId === playbackId;
-    };
-    const dispatchIfCurrent = (action: Action) => {
-      if (isCurrent()) api.dispatch(action);
-    };
-
-    if (!isCurrent()) return;
+  async function runPlayback({ api, isCurrent, dispatchIfCurrent }: AudioTask): Promise<void> {
     const { clickPlayer } = api.extra;
     const result = await clickPlayer.openOutput(() => dispatchIfCurrent(audioInterrupted()));
     if (result.isErr()) return dispatchIfCurrent(playbackFailed());
@@ -55,18 +47,11 @@ export function addClickPlaybackListeners(addListener: AddListener): void {
     }
   }
 
-  // Playbacks run in sequence, so that quick Play and Stop presses never overlap two of them.
-  let previousPlayback: Promise<unknown> = Promise.resolve();
-  addListener({
-    predicate: (_action, state, previousState) =>
-      state.metronome.playbackId !== previousState.metronome.playbackId,
-    effect(_action, api) {
-      const { playbackId } = api.getState().metronome;
-      const playback = previousPlayback.then(() => runPlayback(api, playbackId));
-      previousPlayback = Promise.allSettled([playback]);
-      return playback;
-    },
-  });
+  addAudioTaskListener(
+    addListener,
+    ({ metronome }) => (metronome.isPlaying ? metronome.playbackId : null),
+    runPlayback,
+  );
 
   addListener({
     predicate: (action, state, previousState) =>
