@@ -1,5 +1,6 @@
 import { ResultAsync } from 'neverthrow';
 import type { FileStore, FileStoreError } from '../../src/services/fileStore';
+import { browserJournalStore } from './browserJournalStore';
 
 declare global {
   interface FileSystemFileHandle {
@@ -57,5 +58,6 @@ export function createBrowserFileStore(): FileStore {
       moveChannel.addEventListener('message', handleMessage);
       return () => moveChannel.removeEventListener('message', handleMessage);
     },
+    journalStore: browserJournalStore,
   };
 }

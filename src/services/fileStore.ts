@@ -3,6 +3,13 @@ import type { ResultAsync } from 'neverthrow';
 /** `storageUnavailable` is permanent: the platform gives the app no storage at all. */
 export type FileStoreError = 'storageUnavailable' | 'readFailed' | 'writeFailed';
 
+/** Short texts that are stored before the call returns, on a best-effort basis. */
+export interface JournalStore {
+  readEntry(name: string): string | null;
+  /** Null removes the entry. */
+  writeEntry(name: string, text: string | null): void;
+}
+
 /** Text files in the app's private directory. No operation is atomic or synced to disk. */
 export interface FileStore {
   /** Null if the file does not exist. Invalid UTF-8 is replaced, not reported. */
@@ -18,4 +25,6 @@ export interface FileStore {
   ): ResultAsync<Value, Failure | FileStoreError>;
   /** Reports the target of each move by another instance. Returns the function that unsubscribes. */
   subscribeToMoves(listener: (targetName: string) => void): () => void;
+  /** Present where the app can end with no time to finish a save, as a closing browser tab does. */
+  journalStore?: JournalStore;
 }

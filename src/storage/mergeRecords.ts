@@ -2,10 +2,13 @@ function isSameJson(first: unknown, second: unknown): boolean {
   return first === second || JSON.stringify(first) === JSON.stringify(second);
 }
 
-export interface MergeInput<Content> {
-  /** The common ancestor of `local` and `stored`. */
+/** Content before and after the changes that this instance made. */
+export interface Changes<Content> {
   base: Content;
   local: Content;
+}
+
+export interface MergeInput<Content> extends Changes<Content> {
   stored: Content;
 }
 

@@ -8,7 +8,6 @@ import {
   enterTempo,
   importFile,
   saveWithLabel,
-  waitForStoredText,
   writeStoredFiles,
 } from './readings';
 
@@ -36,13 +35,12 @@ test.describe('Save', () => {
     await enterTempo(page, 120);
   });
 
-  test('stores a reading whose edited label survives a restart', async ({ page }) => {
+  test('stores a reading whose edited label survives an immediate reload', async ({ page }) => {
     await saveWithLabel(page, 'tap', 'Warmup');
     await page.getByTestId('open-saved').click();
     await page.getByRole('button', { name: /^120\.0 beats per minute, Warmup/ }).click();
     await page.getByTestId('label-input').fill('Cooldown');
     await page.getByTestId('label-done').click();
-    await waitForStoredText(page, 'readings.json', 'Cooldown');
     await page.reload();
     await page.getByTestId('open-saved').click();
     await expect(page.getByTestId('reading-row')).toHaveText([/Cooldown/]);
@@ -60,13 +58,15 @@ test.describe('Save', () => {
     await expect(page.getByTestId('reading-row')).toHaveText([/Side B/, /Side A/]);
   });
 
-  test("keeps the reading and the typed text after the browser's Back", async ({ page }) => {
-    await page.getByTestId('tap-save').click();
-    await page.getByTestId('label-input').fill('Half typed');
-    await page.goBack();
-    await page.getByTestId('open-saved').click();
-    await expect(page.getByTestId('reading-row')).toHaveText([/Half typed/]);
-  });
+  for (const navigationMethod of ['goBack', 'reload'] as const) {
+    test(`keeps the reading and the typed text after ${navigationMethod}`, async ({ page }) => {
+      await page.getByTestId('tap-save').click();
+      await page.getByTestId('label-input').fill('Half typed');
+      await page[navigationMethod]();
+      await page.getByTestId('open-saved').click();
+      await expect(page.getByTestId('reading-row')).toHaveText([/Half typed/]);
+    });
+  }
 });
 
 test('a swipe deletes a reading and Undo restores its position', async ({ page }) => {
@@ -99,13 +99,6 @@ test('search narrows the list', async ({ page }) => {
   const rows = await openSavedScreen(page);
   await page.getByTestId('saved-search').pressSequentially('CAFE');
   await expect(rows).toHaveText([/Café del Mar/]);
-});
-
-test('a search without a match offers the whole list', async ({ page }) => {
-  const rows = await openSavedScreen(page);
-  await page.getByTestId('saved-search').fill('polka');
-  await page.getByRole('button', { name: 'Show all readings' }).click();
-  await expect(rows).toHaveCount(3);
 });
 
 test('a file imported into a fresh install is exported unchanged', async ({ page }) => {

@@ -5,7 +5,9 @@ import { selectAllReadings } from '../../src/features/readings/readingsSlice';
 import { FakeFileStore, type FakeDisk } from '../standIns/fakeFileStore';
 import { createFakeServices } from '../standIns/fakeServices';
 
-type Faults = Partial<Pick<FakeFileStore, 'isDiskFull' | 'isUnreadable' | 'stepLimit'>>;
+type FileStoreOptions = Partial<
+  Pick<FakeFileStore, 'isDiskFull' | 'isUnreadable' | 'stepLimit' | 'journalStore'>
+>;
 
 /** Runs pending promises. Requires Jest's fake timers. */
 export async function waitForSync(): Promise<void> {
@@ -13,8 +15,8 @@ export async function waitForSync(): Promise<void> {
 }
 
 /** Starts one instance of the app's store on `disk`, without waiting for it to load. */
-export function startStore(disk: FakeDisk, faults: Faults = {}) {
-  const fileStore = Object.assign(new FakeFileStore(disk), faults);
+export function startStore(disk: FakeDisk, options: FileStoreOptions = {}) {
+  const fileStore = Object.assign(new FakeFileStore(disk), options);
   const services = { ...createFakeServices(), fileStore };
   const store = createAppStore(services);
   const stopPersistence = startPersistence(store, services);
@@ -27,8 +29,8 @@ export function startStore(disk: FakeDisk, faults: Faults = {}) {
   };
 }
 
-export async function launchStore(disk: FakeDisk, faults?: Faults) {
-  const app = startStore(disk, faults);
+export async function launchStore(disk: FakeDisk, options?: FileStoreOptions) {
+  const app = startStore(disk, options);
   await waitForSync();
   return app;
 }

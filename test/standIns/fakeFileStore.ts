@@ -1,5 +1,5 @@
 import { errAsync, okAsync, ResultAsync } from 'neverthrow';
-import type { FileStore, FileStoreError } from '../../src/services/fileStore';
+import type { FileStore, FileStoreError, JournalStore } from '../../src/services/fileStore';
 
 /** What outlives an instance of the app, and what two instances share. */
 export class FakeDisk {
@@ -11,8 +11,17 @@ export class FakeDisk {
   }
 }
 
+export function createFakeJournalStore(): JournalStore {
+  const entries = new Map<string, string | null>();
+  return {
+    readEntry: (name) => entries.get(name) ?? null,
+    writeEntry: (name, text) => void entries.set(name, text),
+  };
+}
+
 /** Works as a phone does: a write truncates and then fills, a move deletes and then renames. */
 export class FakeFileStore implements FileStore {
+  journalStore?: JournalStore;
   isDiskFull = false;
   isUnreadable = false;
   /** The number of steps that may change the disk before the process counts as killed. */

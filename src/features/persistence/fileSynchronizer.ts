@@ -2,6 +2,7 @@ import { okAsync, type ResultAsync } from 'neverthrow';
 import type { AppStore } from '../../app/store';
 import type { Services } from '../../services/services';
 import { AtomicJsonFile, type LoadOutcome, type StorageError } from '../../storage/atomicJsonFile';
+import { ChangeJournal } from '../../storage/changeJournal';
 import { fileLoaded, selectIsLoaded, syncFinished } from './persistenceSlice';
 import type { StoredFile } from './storedFile';
 
@@ -11,9 +12,11 @@ const MAX_RETRY_DELAY_MS = 15_000;
 /** Keeps one file and its part of the store equal. Each pass loads, merges, then saves. */
 export class FileSynchronizer<Content extends object> {
   private readonly file: AtomicJsonFile<Content>;
+  private readonly journal?: ChangeJournal<Content>;
   private readonly initialContent: Content;
   /** The content that the store and the file last had in common. */
   private baseContent: Content;
+  private isReplacingContent = false;
   private isSyncing = false;
   private isSyncRequested = false;
   private isStopped = false;
@@ -26,6 +29,8 @@ export class FileSynchronizer<Content extends object> {
     private readonly storedFile: StoredFile<Content>,
   ) {
     this.file = new AtomicJsonFile(services.fileStore, storedFile);
+    const { journalStore } = services.fileStore;
+    this.journal = journalStore && new ChangeJournal(journalStore, storedFile);
     this.initialContent = this.getLocalContent();
     this.baseContent = this.initialContent;
   }
@@ -37,6 +42,8 @@ export class FileSynchronizer<Content extends object> {
       this.store.subscribe(() => {
         if (this.getLocalContent() === observedContent) return;
         observedContent = this.getLocalContent();
+        if (this.isReplacingContent) return;
+        this.updateJournal();
         this.requestSync();
       }),
       // Timers stop in the background, so a save that awaits its retry goes out now.
@@ -79,17 +86,22 @@ export class FileSynchronizer<Content extends object> {
       .andThen(() => {
         const content = this.getLocalContent();
         if (content === this.baseContent) return okAsync();
-        return this.file.save(content).andTee(() => (this.baseContent = content));
+        return this.file.save(content).map(() => {
+          this.baseContent = content;
+          this.updateJournal();
+        });
       });
   }
 
   private applyLoadOutcome({ changedContent, recovery }: LoadOutcome<Content>): void {
     const fileName = this.storedFile.name;
+    const isFirstLoad = !this.isLoaded();
     // A file damaged while the app runs lacks content that the store still has. From the initial
     // base all of that is a local change, so the merge keeps it.
-    const isStoreIntact = recovery !== null && selectIsLoaded(this.store.getState(), fileName);
+    const isStoreIntact = recovery !== null && !isFirstLoad;
     if (isStoreIntact) this.baseContent = this.initialContent;
     if (changedContent) this.mergeIntoStore(changedContent);
+    if (isFirstLoad) this.replayJournal();
     this.store.dispatch(fileLoaded({ fileName, recovery: isStoreIntact ? 'restored' : recovery }));
   }
 
@@ -98,8 +110,25 @@ export class FileSynchronizer<Content extends object> {
     const local = this.getLocalContent();
     const hasLocalChanges = local !== base;
     const merged = hasLocalChanges ? this.storedFile.mergeContent({ base, local, stored }) : stored;
-    for (const action of this.storedFile.createLoadActions(merged)) this.store.dispatch(action);
+    this.replaceLocalContent(merged);
     this.baseContent = hasLocalChanges ? stored : this.getLocalContent();
+  }
+
+  private replayJournal(): void {
+    const changes = this.journal?.readChanges();
+    if (!changes) return;
+    const stored = this.getLocalContent();
+    this.replaceLocalContent(this.storedFile.mergeContent({ ...changes, stored }));
+  }
+
+  private updateJournal(): void {
+    // Before the first load, the journal holds the changes of an earlier launch.
+    if (!this.isLoaded()) return;
+    const base = this.baseContent;
+    const local = this.getLocalContent();
+    this.journal?.writeChanges(
+      local === base ? null : this.storedFile.compactChanges({ base, local }),
+    );
   }
 
   private scheduleRetry(error: StorageError | null): void {
@@ -111,6 +140,16 @@ export class FileSynchronizer<Content extends object> {
     } else {
       this.retryDelayMs = FIRST_RETRY_DELAY_MS;
     }
+  }
+
+  private replaceLocalContent(content: Content): void {
+    this.isReplacingContent = true;
+    for (const action of this.storedFile.createLoadActions(content)) this.store.dispatch(action);
+    this.isReplacingContent = false;
+  }
+
+  private isLoaded(): boolean {
+    return selectIsLoaded(this.store.getState(), this.storedFile.name);
   }
 
   private getLocalContent(): Content {

@@ -45,4 +45,5 @@ export const preferencesFile: StoredFile<v.InferOutput<typeof preferencesSchema>
       mergeRecords({ base: base[name], local: local[name], stored: stored[name] });
     return { settings: mergeSection('settings'), metronome: mergeSection('metronome') };
   },
+  compactChanges: (changes) => changes,
 };

@@ -1,4 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { difference } from 'd3-array';
 import * as v from 'valibot';
 import { mergeRecords } from '../../storage/mergeRecords';
 import { readingSchema, sortNewestFirst, type Reading } from '../readings/reading';
@@ -34,4 +35,8 @@ export const readingsFile: StoredFile<{ readings: Reading[] }> = {
     });
     return { readings: sortNewestFirst(Object.values(readingsById)) };
   },
+  compactChanges: ({ base, local }) => ({
+    base: { readings: [...difference(base.readings, local.readings)] },
+    local: { readings: [...difference(local.readings, base.readings)] },
+  }),
 };

@@ -15,7 +15,7 @@ export function ReadingCard({ reading }: { reading: Reading }) {
   return (
     <Surface name="card" style={styles.card}>
       <Surface name="display" style={styles.display}>
-        <Text variant="title" maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT} style={styles.bpm}>
+        <Text variant="title" maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}>
           {formatBpm(reading.bpm)}
         </Text>
       </Surface>
@@ -40,7 +40,6 @@ const styles = StyleSheet.create({
     padding: spacing.sm,
   },
   display: { minWidth: 96, alignItems: 'center', padding: spacing.sm },
-  bpm: { fontVariant: ['tabular-nums'] },
   details: { flexGrow: 1, flexShrink: 1, gap: spacing.xs },
   // The user's own text keeps its case in every skin.
   label: { textTransform: 'none' },

@@ -46,6 +46,13 @@ test("a screen reader's action deletes a row", async () => {
   expect(getStoredLabels()).toEqual([]);
 });
 
+test('a search without a match offers the whole list', async () => {
+  await openSavedScreen(['A', 'B']);
+  fireEvent.changeText(screen.getByTestId('saved-search'), 'polka');
+  fireEvent.press(screen.getByText('Show all readings'));
+  expect(screen.getAllByTestId('reading-row')).toHaveLength(2);
+});
+
 describe('a label being typed', () => {
   beforeEach(async () => {
     await openSavedScreen(['Warmup']);
