@@ -1,136 +1,146 @@
+import {
+  LAG_COUNT,
+  createCorrelogram,
+  normalizeCorrelogram,
+  type Correlogram,
+} from './correlogram';
 import { BATCH_STEPS, STEPS_PER_SECOND } from './timeBase';
-
-/** Lags from 0 to about 6 s. */
-export const LAG_COUNT = 512;
 
 const MEMORY_SECONDS = 16;
 const BATCH_DECAY = Math.exp(-BATCH_STEPS / STEPS_PER_SECOND / MEMORY_SECONDS);
-const SNAPSHOT_STEPS = 4 * BATCH_STEPS;
-const SNAPSHOT_COUNT = 22;
-const ENERGY_FLOOR = 1e-3;
+const SNAPSHOT_STEPS = 2 * BATCH_STEPS;
+const MAX_TRUNCATION_SECONDS = 6;
+const SNAPSHOT_COUNT = Math.ceil((MAX_TRUNCATION_SECONDS * STEPS_PER_SECOND) / SNAPSHOT_STEPS) + 1;
 
-export interface Correlogram {
-  /** LAG_COUNT values per channel, each divided by the channel's value at lag 0. */
-  channels: Float32Array;
-  /** The mean of the channels. */
-  pooled: Float32Array;
-  /** Seconds of audio covered. */
-  seconds: number;
+/** The time from some moment until now. It grows as batches are added. */
+export interface Span {
+  /** Returns the span's autocorrelation, in a reused object. */
+  read(): Correlogram;
+  /** Shortens the span to its last `seconds`, which must be at most 6. */
+  truncate(seconds: number): void;
 }
 
 export interface Autocorrelator {
   /** Adds BATCH_STEPS rows of one value per channel. */
   addBatch(batch: Float32Array): void;
-  /** Writes the autocorrelation of all retained audio to `output`. */
-  readAll(output: Correlogram): void;
-  /** Writes the autocorrelation of the last `seconds`, at most 7.5, to `output`. */
-  readRecent(seconds: number, output: Correlogram): void;
-  /** Discards all but the last `seconds`, at most 7.5. */
-  truncate(seconds: number): void;
+  /** Returns a span that starts at the first batch. */
+  createSpan(): Span;
 }
 
-export function createCorrelogram(channelCount: number): Correlogram {
-  return {
-    channels: new Float32Array(channelCount * LAG_COUNT),
-    pooled: new Float32Array(LAG_COUNT),
-    seconds: 0,
-  };
+function subtractScaled(
+  minuend: Float32Array,
+  subtrahend: Float32Array,
+  scale: number,
+  output: Float32Array,
+): void {
+  const length = output.length;
+  for (let index = 0; index < length; index++) {
+    output[index] = minuend[index] - scale * subtrahend[index];
+  }
 }
 
-/** Divides raw lag products by their lag-0 value in place, and fills `pooled`. */
-export function normalizeCorrelogram({ channels, pooled }: Correlogram): void {
-  const channelWeight = LAG_COUNT / channels.length;
-  pooled.fill(0);
-  for (let offset = 0; offset < channels.length; offset += LAG_COUNT) {
-    const scale = 1 / (channels[offset] + ENERGY_FLOOR);
-    for (let lag = 0; lag < LAG_COUNT; lag++) {
-      const value = channels[offset + lag] * scale;
-      channels[offset + lag] = value;
-      pooled[lag] += channelWeight * value;
+/** Copies SNAPSHOT_STEPS lags of every channel, multiplied by `scale`. */
+function copyLags(source: Float32Array, firstLag: number, scale: number, output: Float32Array) {
+  const length = output.length;
+  for (let start = firstLag; start < length; start += LAG_COUNT) {
+    for (let index = start, end = start + SNAPSHOT_STEPS; index < end; index++) {
+      output[index] = scale * source[index];
     }
   }
 }
 
-/** Adds the lag products of the newest batch of `history`, which is ordered newest first. */
+/** Adds the lag products of the four newest values of `history`, which is ordered newest first. */
 function accumulateProducts(history: Float32Array, sums: Float32Array, offset: number): void {
-  for (let lag = 0; lag < LAG_COUNT; lag++) {
-    let total = BATCH_DECAY * sums[offset + lag];
-    for (let step = 0; step < BATCH_STEPS; step++) {
-      total += history[step] * history[step + lag];
-    }
-    sums[offset + lag] = total;
+  const decay = BATCH_DECAY;
+  const new0 = history[0];
+  const new1 = history[1];
+  const new2 = history[2];
+  const new3 = history[3];
+  let old0 = new0;
+  let old1 = new1;
+  let old2 = new2;
+  const end = offset + LAG_COUNT;
+  for (let index = offset, source = 3; index < end; index++, source++) {
+    const old3 = history[source];
+    sums[index] = decay * sums[index] + new0 * old0 + new1 * old1 + new2 * old2 + new3 * old3;
+    old0 = old1;
+    old1 = old2;
+    old2 = old3;
   }
 }
 
 /**
- * Keeps a running, exponentially decaying sum of lag products per channel. The autocorrelation of
- * a recent window is that sum minus earlier snapshots of it, so no product is computed twice.
+ * Keeps one running, exponentially decaying sum of lag products per channel. A span is that sum
+ * minus earlier snapshots of it, so no product is computed twice however many spans are read.
  */
 export function createAutocorrelator(channelCount: number): Autocorrelator {
-  const size = channelCount * LAG_COUNT;
+  const createSums = () => new Float32Array(channelCount * LAG_COUNT);
   const histories = Array.from(
     { length: channelCount },
     () => new Float32Array(LAG_COUNT + BATCH_STEPS),
   );
-  const sums = new Float32Array(size);
-  const snapshots = Array.from({ length: SNAPSHOT_COUNT }, () => new Float32Array(size));
-  const discarded = new Float32Array(size);
-  let discardedDecay = 0;
-  let stepCount = 0;
-  let firstStep = 0;
+  const sums = createSums();
+  const snapshots = Array.from({ length: SNAPSHOT_COUNT }, createSums);
+  const getSnapshot = (step: number) => snapshots[(step / SNAPSHOT_STEPS) % SNAPSHOT_COUNT];
+  const getDecay = (stepCount: number) => BATCH_DECAY ** (stepCount / BATCH_STEPS);
+  const snapshotListeners: (() => void)[] = [];
+  let currentStep = 0;
 
-  /** Writes the products whose earlier factor is within the window; returns its length in steps. */
-  function sumWindow(seconds: number, output: Float32Array): number {
-    const startStep = Math.max(firstStep, stepCount - seconds * STEPS_PER_SECOND);
-    const firstSnapshot = Math.round(startStep / SNAPSHOT_STEPS);
-    output.fill(0);
-    for (let firstLag = 0; firstLag < LAG_COUNT; firstLag += SNAPSHOT_STEPS) {
-      const snapshotStep = firstSnapshot * SNAPSHOT_STEPS + firstLag;
-      if (snapshotStep >= stepCount) break;
-      const snapshot = snapshots[(snapshotStep / SNAPSHOT_STEPS) % SNAPSHOT_COUNT];
-      const decay = BATCH_DECAY ** ((stepCount - snapshotStep) / BATCH_STEPS);
-      for (let start = firstLag; start < size; start += LAG_COUNT) {
-        for (let index = start; index < start + SNAPSHOT_STEPS; index++) {
-          output[index] = sums[index] - decay * snapshot[index];
-        }
+  function addBatch(batch: Float32Array): void {
+    for (let channel = 0; channel < channelCount; channel++) {
+      const history = histories[channel];
+      history.copyWithin(BATCH_STEPS, 0);
+      for (let step = 0; step < BATCH_STEPS; step++) {
+        history[BATCH_STEPS - 1 - step] = batch[step * channelCount + channel];
       }
+      accumulateProducts(history, sums, channel * LAG_COUNT);
     }
-    return stepCount - firstSnapshot * SNAPSHOT_STEPS;
+    currentStep += BATCH_STEPS;
+    if (currentStep % SNAPSHOT_STEPS === 0) {
+      getSnapshot(currentStep).set(sums);
+      snapshotListeners.forEach((listener) => listener());
+    }
   }
 
-  return {
-    addBatch(batch) {
-      for (let channel = 0; channel < channelCount; channel++) {
-        const history = histories[channel];
-        history.copyWithin(BATCH_STEPS, 0);
-        for (let step = 0; step < BATCH_STEPS; step++) {
-          history[BATCH_STEPS - 1 - step] = batch[step * channelCount + channel];
+  function createSpan(): Span {
+    const correlogram = createCorrelogram(channelCount);
+    // The products with a factor from before the span, scaled to the time of `firstStep`.
+    const excluded = createSums();
+    let excludedLagCount = LAG_COUNT;
+    let firstStep = 0;
+
+    // The last such product at a lag arrives that many steps after the start of the span.
+    function excludeEarlierProducts(): void {
+      while (excludedLagCount < LAG_COUNT && firstStep + excludedLagCount <= currentStep) {
+        const snapshot = getSnapshot(firstStep + excludedLagCount);
+        copyLags(snapshot, excludedLagCount, 1 / getDecay(excludedLagCount), excluded);
+        excludedLagCount += SNAPSHOT_STEPS;
+      }
+    }
+    snapshotListeners.push(excludeEarlierProducts);
+
+    return {
+      read() {
+        const { channels } = correlogram;
+        subtractScaled(sums, excluded, getDecay(currentStep - firstStep), channels);
+        for (let offset = 0; offset < channels.length; offset += LAG_COUNT) {
+          channels.fill(0, offset + excludedLagCount, offset + LAG_COUNT);
         }
-        accumulateProducts(history, sums, channel * LAG_COUNT);
-      }
-      discardedDecay *= BATCH_DECAY;
-      stepCount += BATCH_STEPS;
-      if (stepCount % SNAPSHOT_STEPS === 0) {
-        snapshots[(stepCount / SNAPSHOT_STEPS) % SNAPSHOT_COUNT].set(sums);
-      }
-    },
-    readAll(output) {
-      for (let index = 0; index < size; index++) {
-        output.channels[index] = sums[index] - discardedDecay * discarded[index];
-      }
-      output.seconds = (stepCount - firstStep) / STEPS_PER_SECOND;
-      normalizeCorrelogram(output);
-    },
-    readRecent(seconds, output) {
-      output.seconds = sumWindow(seconds, output.channels) / STEPS_PER_SECOND;
-      normalizeCorrelogram(output);
-    },
-    truncate(seconds) {
-      firstStep = stepCount - sumWindow(seconds, discarded);
-      for (let index = 0; index < size; index++) {
-        discarded[index] = sums[index] - discarded[index];
-      }
-      discardedDecay = 1;
-    },
-  };
+        correlogram.seconds = (currentStep - firstStep) / STEPS_PER_SECOND;
+        normalizeCorrelogram(correlogram);
+        return correlogram;
+      },
+      truncate(seconds) {
+        const snapshotIndex = Math.floor(
+          (currentStep - seconds * STEPS_PER_SECOND) / SNAPSHOT_STEPS,
+        );
+        if (snapshotIndex * SNAPSHOT_STEPS <= firstStep) return;
+        firstStep = snapshotIndex * SNAPSHOT_STEPS;
+        excludedLagCount = 0;
+        excludeEarlierProducts();
+      },
+    };
+  }
+
+  return { addBatch, createSpan };
 }

@@ -6,9 +6,10 @@ const LEVEL_FLOOR = 1e-6;
 
 function getMeanMagnitude(band: Float32Array): number {
   const length = band.length;
+  const { abs } = Math;
   let total = 0;
   for (let index = 0; index < length; index++) {
-    total += Math.abs(band[index]);
+    total += abs(band[index]);
   }
   return total / length;
 }

@@ -5,13 +5,19 @@ export function interpolateLinear(values: Float32Array, position: number): numbe
   return lower + (position - index) * (values[index + 1] - lower);
 }
 
-/** Returns the offset, from -0.5 to 0.5, of the vertex of the parabola through a local maximum. */
-export function getPeakOffset(values: Float32Array, peakIndex: number): number {
-  const before = values[peakIndex - 1];
-  const after = values[peakIndex + 1];
-  return (after - before) / (2 * (2 * values[peakIndex] - before - after));
-}
-
-export function isPeak(values: Float32Array, index: number): boolean {
-  return values[index] > values[index - 1] && values[index] >= values[index + 1];
+/**
+ * Returns the cubic B-spline of `values` at the fractional `position`. It smooths, so a narrow
+ * peak is not pulled towards a whole index.
+ */
+export function interpolateSpline(values: Float32Array, position: number): number {
+  const index = position | 0;
+  const after = position - index;
+  const before = 1 - after;
+  return (
+    (before * before * before * values[index - 1] +
+      (4 - 3 * after * after * (1 + before)) * values[index] +
+      (4 - 3 * before * before * (1 + after)) * values[index + 1] +
+      after * after * after * values[index + 2]) /
+    6
+  );
 }

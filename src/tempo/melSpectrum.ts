@@ -6,8 +6,9 @@ import { BAND_LENGTHS } from './wavelet';
 export const MEL_BAND_COUNT = 64;
 
 /** The FFT window: 46 ms. */
-export const WINDOW_STEPS = 4;
-const BIN_COUNT = (WINDOW_STEPS * STEP_LENGTH) / 2;
+const WINDOW_LENGTH = 512;
+export const WINDOW_STEPS = WINDOW_LENGTH / STEP_LENGTH;
+const BIN_COUNT = WINDOW_LENGTH / 2;
 const BIN_HZ = ANALYSIS_RATE / 2 / BIN_COUNT;
 const FIRST_BIN = 2;
 const MEL_BREAK_BINS = 700 / BIN_HZ;
@@ -22,33 +23,56 @@ function createBandEnds(): Int32Array {
   );
 }
 
-/** Returns a function that writes one wavelet band's power spectrum to its bins of `power`. */
-function createBandAnalyzer(bandLength: number, isDetail: boolean) {
-  const size = WINDOW_STEPS * bandLength;
+function applyWindow(samples: Float32Array, window: Float32Array, output: Float64Array): void {
+  const length = output.length;
+  for (let index = 0, mirror = length - 1; index < mirror; index++, mirror--) {
+    const gain = window[index];
+    output[index] = gain * samples[index];
+    output[mirror] = gain * samples[mirror];
+  }
+}
+
+/** Returns a function from one step of a wavelet band to the complex spectrum of its window. */
+function createBandTransform(bandLength: number): (band: Float32Array) => Float64Array {
+  const size = Math.round(WINDOW_STEPS * bandLength);
   const fft = new FFT(size);
   const window = Float32Array.from(
-    { length: size },
+    { length: size / 2 },
     (_, index) => Math.sin((Math.PI * (index + 0.5)) / size) ** 2 / Math.sqrt(size),
   );
   const history = new Float32Array(size);
   const windowed = new Float64Array(size);
   const spectrum = new Float64Array(2 * size);
 
-  return (band: Float32Array, power: Float64Array) => {
+  return (band) => {
     history.copyWithin(0, bandLength);
     history.set(band, size - bandLength);
-    for (let index = 0; index < size; index++) {
-      windowed[index] = history[index] * window[index];
-    }
+    applyWindow(history, window, windowed);
     fft.realTransform(spectrum, windowed);
-    for (let bin = 0; bin < size / 2; bin++) {
-      // Decimation mirrors the spectrum of a detail band.
-      const source = isDetail ? size - 2 * bin : 2 * bin;
-      const real = spectrum[source];
-      const imaginary = spectrum[source + 1];
-      power[isDetail ? size / 2 + bin : bin] = real * real + imaginary * imaginary;
-    }
+    return spectrum;
   };
+}
+
+function writePower(spectrum: Float64Array, isDetail: boolean, power: Float64Array): void {
+  const binCount = spectrum.length >> 2;
+  // Decimation mirrors the spectrum of a detail band.
+  const stride = isDetail ? -2 : 2;
+  const end = isDetail ? 2 * binCount : binCount;
+  for (let bin = end - binCount, source = isDetail ? end : 0; bin < end; bin++, source += stride) {
+    const real = spectrum[source];
+    const imaginary = spectrum[source + 1];
+    power[bin] = real * real + imaginary * imaginary;
+  }
+}
+
+function poolBins(power: Float64Array, bandEnds: Int32Array, magnitudes: Float32Array): void {
+  const bandCount = magnitudes.length;
+  const { sqrt } = Math;
+  for (let band = 0, bin = FIRST_BIN; band < bandCount; band++) {
+    let total = 0;
+    for (const end = bandEnds[band]; bin < end; bin++) total += power[bin];
+    magnitudes[band] = sqrt(total);
+  }
 }
 
 /**
@@ -56,23 +80,16 @@ function createBandAnalyzer(bandLength: number, isDetail: boolean) {
  * reused array. At this resolution a new note stands out from the reverberation of the last one.
  */
 export function createMelSpectrum(): (bands: Float32Array[]) => Float32Array {
-  const analyzers = BAND_LENGTHS.map((length, band) => createBandAnalyzer(length, band > 0));
+  const transforms = BAND_LENGTHS.map(createBandTransform);
   const bandEnds = createBandEnds();
   const power = new Float64Array(BIN_COUNT);
   const magnitudes = new Float32Array(MEL_BAND_COUNT);
 
   return (bands) => {
     for (let band = 0; band < bands.length; band++) {
-      analyzers[band](bands[band], power);
+      writePower(transforms[band](bands[band]), band > 0, power);
     }
-    let bin = FIRST_BIN;
-    for (let band = 0; band < MEL_BAND_COUNT; band++) {
-      let total = 0;
-      for (const end = bandEnds[band]; bin < end; bin++) {
-        total += power[bin];
-      }
-      magnitudes[band] = Math.sqrt(total);
-    }
+    poolBins(power, bandEnds, magnitudes);
     return magnitudes;
   };
 }

@@ -1,7 +1,7 @@
 import { MEL_BAND_COUNT, WINDOW_STEPS } from './melSpectrum';
 import { getSmoothingCoefficient } from './timeBase';
 
-export const ONSET_BAND_COUNT = 4;
+export const ONSET_BAND_COUNT = 16;
 
 const GROUP_SIZE = MEL_BAND_COUNT / ONSET_BAND_COUNT;
 const REFERENCE_COEFFICIENT = getSmoothingCoefficient(3);
@@ -21,21 +21,22 @@ export function createOnsetDetector(): (magnitudes: Float32Array) => Float32Arra
 
   return (magnitudes) => {
     stepCount++;
+    // A window that is still filling would read as an onset.
+    if (stepCount <= WINDOW_STEPS) recents.set(magnitudes);
     const referenceCoefficient = Math.max(REFERENCE_COEFFICIENT, 1 / stepCount);
-    const isWindowFull = stepCount > WINDOW_STEPS;
-    for (let group = 0; group < ONSET_BAND_COUNT; group++) {
+    const groupCount = onsets.length;
+    for (let group = 0, band = 0; group < groupCount; group++) {
       let growth = 1;
-      for (let band = group * GROUP_SIZE; band < (group + 1) * GROUP_SIZE; band++) {
+      for (const end = band + GROUP_SIZE; band < end; band++) {
         const magnitude = magnitudes[band];
-        const recent = isWindowFull ? recents[band] : magnitude;
-        references[band] += referenceCoefficient * (magnitude - references[band]);
+        const recent = recents[band];
+        let reference = references[band];
+        reference += referenceCoefficient * (magnitude + LEVEL_FLOOR - reference);
+        references[band] = reference;
         recents[band] = recent + RECENT_COEFFICIENT * (magnitude - recent);
-        if (magnitude > recent) {
-          const reference = references[band] + LEVEL_FLOOR;
-          growth *= (reference + 2 * magnitude) / (reference + 2 * recent);
-        }
+        if (magnitude > recent) growth *= (reference + 2 * magnitude) / (reference + 2 * recent);
       }
-      onsets[group] = Math.log(growth) / GROUP_SIZE;
+      onsets[group] = Math.log(growth);
     }
     return onsets;
   };

@@ -1,19 +1,27 @@
 import { HOP_SECONDS } from './timeBase';
 
-const QUIET_DBFS = -50;
-const QUIET_MEAN_SQUARE = 10 ** (QUIET_DBFS / 10);
-const QUIET_HOPS = 2 / HOP_SECONDS;
+const QUIET_MEAN_SQUARE = 10 ** (-50 / 10);
+export const QUIET_SECONDS = 2;
+const QUIET_HOPS = QUIET_SECONDS / HOP_SECONDS;
+/** 15 dB. */
+const DROP_RATIO = 32;
+
+export interface Loudness {
+  /** The RMS of every hop in the last 2 s was below -50 dBFS. */
+  isQuiet: boolean;
+  /** Those 2 s were also far fainter than the 2 s before: a sound has stopped. */
+  hasStopped: boolean;
+}
 
 export interface QuietGate {
   addStep(meanSquare: number): void;
-  /** Returns whether the RMS of every hop in the last 2 s was below -50 dBFS. */
-  finishHop(): boolean;
+  finishHop(): Loudness;
 }
 
 export function createQuietGate(): QuietGate {
+  let hopLevels: number[] = [];
   let total = 0;
   let stepCount = 0;
-  let quietHopCount = 0;
 
   return {
     addStep(meanSquare) {
@@ -21,10 +29,13 @@ export function createQuietGate(): QuietGate {
       stepCount++;
     },
     finishHop() {
-      quietHopCount = total > QUIET_MEAN_SQUARE * stepCount ? 0 : quietHopCount + 1;
+      hopLevels = [total / Math.max(1, stepCount), ...hopLevels].slice(0, 2 * QUIET_HOPS);
       total = 0;
       stepCount = 0;
-      return quietHopCount >= QUIET_HOPS;
+      const recentPeak = Math.max(...hopLevels.slice(0, QUIET_HOPS));
+      const earlierPeak = Math.max(0, ...hopLevels.slice(QUIET_HOPS));
+      const isQuiet = hopLevels.length >= QUIET_HOPS && recentPeak < QUIET_MEAN_SQUARE;
+      return { isQuiet, hasStopped: isQuiet && earlierPeak > DROP_RATIO * recentPeak };
     },
   };
 }

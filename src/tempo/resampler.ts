@@ -1,27 +1,51 @@
 import { range, sum } from 'd3-array';
 
+import { createBlockCollector, type SampleSink } from './blockCollector';
 import { ANALYSIS_RATE, STEP_LENGTH } from './timeBase';
 
 const MIN_SAMPLE_RATE = 8_000;
-const MAX_SAMPLE_RATE = 192_000;
+const MAX_SAMPLE_RATE = 384_000;
 const PHASE_COUNT = 64;
-/** Kernel length in periods of the lower rate. Onsets tolerate its wide transition band. */
-const KERNEL_PERIODS = 4;
-/** Cutoff as a fraction of the lower rate. */
+const TAP_COUNT = 6;
+/** The interpolator's cutoff, as a fraction of the lower of its two rates. */
 const CUTOFF = 0.45;
-const CHUNK_LENGTH = 2048;
 
-export interface Resampler {
-  readonly inputRate: number;
-  process(samples: Float32Array): void;
+/** Halves the rate through the half-band filter (-1, 0, 9, 16, 9, 0, -1) / 32. */
+function halveRate(input: Float32Array, history: Float32Array, output: Float32Array): void {
+  let even1 = history[0];
+  let odd1 = history[1];
+  let odd2 = history[2];
+  let odd3 = history[3];
+  const length = output.length;
+  for (let index = 0; index < length; index++) {
+    const odd0 = input[2 * index + 1];
+    output[index] = 0.5 * even1 + 0.28125 * (odd1 + odd2) - 0.03125 * (odd0 + odd3);
+    even1 = input[2 * index];
+    odd3 = odd2;
+    odd2 = odd1;
+    odd1 = odd0;
+  }
+  history[0] = even1;
+  history[1] = odd1;
+  history[2] = odd2;
+  history[3] = odd3;
+}
+
+function createDecimator(outputLength: number, onOutput: SampleSink): SampleSink {
+  const history = new Float32Array(4);
+  const output = new Float32Array(outputLength);
+  return (input) => {
+    halveRate(input, history, output);
+    onOutput(output);
+  };
 }
 
 /** Returns PHASE_COUNT Hann-windowed sinc kernels of unit gain, one after another. */
-function createKernels(tapCount: number, cutoffPerSample: number): Float32Array {
+function createKernels(cutoffPerSample: number): Float32Array {
   const kernels = range(PHASE_COUNT).flatMap((phase) => {
-    const taps = range(tapCount).map((tap) => {
-      const offset = tap + 1 - tapCount / 2 - (phase + 0.5) / PHASE_COUNT;
-      const window = Math.cos((Math.PI * offset) / tapCount) ** 2;
+    const taps = range(TAP_COUNT).map((tap) => {
+      const offset = tap + 1 - TAP_COUNT / 2 - (phase + 0.5) / PHASE_COUNT;
+      const window = Math.cos((Math.PI * offset) / TAP_COUNT) ** 2;
       return (window * Math.sin(2 * Math.PI * cutoffPerSample * offset)) / offset;
     });
     const gain = sum(taps);
@@ -30,67 +54,55 @@ function createKernels(tapCount: number, cutoffPerSample: number): Float32Array 
   return Float32Array.from(kernels);
 }
 
+/** Returns a polyphase filter that takes blocks of STEP_LENGTH and divides their rate by `ratio`. */
+function createInterpolator(ratio: number, onStep: SampleSink): SampleSink {
+  const kernels = createKernels(CUTOFF / Math.max(1, ratio));
+  const input = new Float32Array(TAP_COUNT + STEP_LENGTH);
+  const output = new Float32Array(STEP_LENGTH);
+  const cursor = { position: 0, outputCount: 0 };
+
+  return (block) => {
+    const length = block.length;
+    input.copyWithin(0, length);
+    input.set(block, TAP_COUNT);
+    let { position, outputCount } = cursor;
+    for (; position < length; position += ratio) {
+      const index = position | 0;
+      const tap = (((position - index) * PHASE_COUNT) | 0) * TAP_COUNT;
+      output[outputCount++] =
+        input[index] * kernels[tap] +
+        input[index + 1] * kernels[tap + 1] +
+        input[index + 2] * kernels[tap + 2] +
+        input[index + 3] * kernels[tap + 3] +
+        input[index + 4] * kernels[tap + 4] +
+        input[index + 5] * kernels[tap + 5];
+      if (outputCount === length) {
+        outputCount = 0;
+        onStep(output);
+      }
+    }
+    cursor.position = position - length;
+    cursor.outputCount = outputCount;
+  };
+}
+
 /**
- * Converts audio at `inputRate` to ANALYSIS_RATE with a polyphase anti-alias filter.
- * `onStep` receives each STEP_LENGTH output samples in a reused buffer.
+ * Returns a sink that converts audio at `inputRate` to ANALYSIS_RATE and passes each STEP_LENGTH
+ * samples to `onStep`. It halves the rate while it can, and interpolates for any remaining ratio.
  */
-export function createResampler(
-  inputRate: number,
-  onStep: (samples: Float32Array) => void,
-): Resampler {
+export function createResampler(inputRate: number, onStep: SampleSink): SampleSink {
   if (!(inputRate >= MIN_SAMPLE_RATE && inputRate <= MAX_SAMPLE_RATE)) {
     throw new RangeError(
       `sampleRate must be from ${MIN_SAMPLE_RATE} to ${MAX_SAMPLE_RATE} Hz, got ${inputRate}`,
     );
   }
-  const ratio = inputRate / ANALYSIS_RATE;
-  const periodLength = Math.max(1, ratio);
-  const tapCount = KERNEL_PERIODS * Math.ceil(periodLength);
-  const kernels = createKernels(tapCount, CUTOFF / periodLength);
-  const input = new Float32Array(tapCount + CHUNK_LENGTH);
-  const output = new Float32Array(STEP_LENGTH);
-  let inputCount = 0;
-  let outputCount = 0;
-  let position = 0;
+  const decimation = 2 ** Math.max(0, Math.floor(Math.log2(inputRate / ANALYSIS_RATE)));
+  const ratio = inputRate / decimation / ANALYSIS_RATE;
+  const blockLength = decimation * STEP_LENGTH;
 
-  function filterInput(): void {
-    while (position < inputCount - tapCount + 1) {
-      const start = position | 0;
-      const end = start + tapCount;
-      let tap = (((position - start) * PHASE_COUNT) | 0) * tapCount;
-      let total = 0;
-      for (let index = start; index < end; index += 4, tap += 4) {
-        total +=
-          input[index] * kernels[tap] +
-          input[index + 1] * kernels[tap + 1] +
-          input[index + 2] * kernels[tap + 2] +
-          input[index + 3] * kernels[tap + 3];
-      }
-      output[outputCount++] = total;
-      position += ratio;
-      if (outputCount === STEP_LENGTH) {
-        outputCount = 0;
-        onStep(output);
-      }
-    }
-    const consumedCount = Math.floor(position);
-    input.copyWithin(0, consumedCount, inputCount);
-    inputCount -= consumedCount;
-    position -= consumedCount;
+  let sink = ratio === 1 ? onStep : createInterpolator(ratio, onStep);
+  for (let length = STEP_LENGTH; length < blockLength; length *= 2) {
+    sink = createDecimator(length, sink);
   }
-
-  return {
-    inputRate,
-    process(samples) {
-      for (let offset = 0; offset < samples.length; offset += CHUNK_LENGTH) {
-        const chunk =
-          samples.length <= CHUNK_LENGTH
-            ? samples
-            : samples.subarray(offset, offset + CHUNK_LENGTH);
-        input.set(chunk, inputCount);
-        inputCount += chunk.length;
-        filterInput();
-      }
-    },
-  };
+  return createBlockCollector(blockLength, sink);
 }

@@ -1,29 +1,58 @@
-import { greatest, range } from 'd3-array';
+import { sum } from 'd3-array';
 
-import { LAG_COUNT } from './autocorrelation';
-import type { Correlogram } from './autocorrelation';
-import { interpolateLinear } from './interpolation';
-import { MAX_BPM, MIN_BPM } from './tempoRange';
-import { convertBpmToLag } from './timeBase';
+import type { Correlogram } from './correlogram';
+import { writeCandidateFeatures } from './candidateFeatures';
+import { CANDIDATE_COUNT, findCandidates } from './candidates';
+import { applyDenseLayer, BLOCK_SIZE, createDenseLayer } from './denseLayer';
+import { LAYER_SHAPES, type Weights } from './network';
 
-const GRID = range(Math.log(MIN_BPM), Math.log(MAX_BPM) + 0.005, 0.005).map(Math.exp);
+export interface ScoredTempo {
+  bpm: number;
+  probability: number;
+}
 
-/** Returns the tempo with the highest comb score, and the probability that it is a real beat. */
-export function findBestTempo({ pooled, seconds }: Correlogram) {
-  const read = (bpm: number, beats: number) => {
-    const lag = beats * convertBpmToLag(bpm);
-    return lag < LAG_COUNT - 1 ? interpolateLinear(pooled, lag) : 0;
+export type Scorer = (correlogram: Correlogram) => ScoredTempo[];
+
+/**
+ * Returns the fitted score. It maps a correlogram to its candidate tempos, most probable first.
+ * What their probabilities leave of 1 is the probability that there is no beat.
+ */
+export function createScorer(weights: Weights): Scorer {
+  const layers = LAYER_SHAPES.score.map((shape, index) =>
+    createDenseLayer(shape, weights.score[index]),
+  );
+  const activations = [layers[0].inputCount, ...layers.map(({ outputCount }) => outputCount)].map(
+    (width) => new Float32Array(CANDIDATE_COUNT * width),
+  );
+  const outputs = activations[layers.length];
+
+  return (correlogram) => {
+    const candidates = findCandidates(correlogram.pooled);
+    writeCandidateFeatures(correlogram, candidates, activations[0]);
+    layers.forEach((layer, index) =>
+      applyDenseLayer(layer, activations[index], activations[index + 1]),
+    );
+    const odds = candidates.map((_, row) => {
+      const offset = row * BLOCK_SIZE;
+      return Math.exp(
+        outputs[offset] + outputs[offset + 1] + outputs[offset + 2] + outputs[offset + 3],
+      );
+    });
+    const total = 1 + sum(odds);
+    return candidates
+      .map(({ bpm }, row) => ({ bpm, probability: odds[row] / total }))
+      .sort((a, b) => b.probability - a.probability);
   };
-  const sumBeats = (bpm: number) => read(bpm, 1) + read(bpm, 2) + read(bpm, 3) + read(bpm, 4);
-  const getScore = (bpm: number) => {
-    const duple = read(bpm, 1 / 2) + read(bpm, 3 / 2);
-    const triple = read(bpm, 1 / 3) + read(bpm, 2 / 3);
-    const prior = Math.exp(-0.5 * Math.log2(bpm / 120) ** 2);
-    return read(bpm, 1) > 0 ? (sumBeats(bpm) + 0.7 * Math.max(duple, triple)) * prior : 0;
-  };
-  const bpm = greatest(GRID, getScore) ?? MIN_BPM;
-  return {
-    bpm,
-    probability: 1 / (1 + Math.exp(6 - 4 * sumBeats(bpm) * Math.sqrt(Math.min(20, seconds)))),
-  };
+}
+
+/** Returns the total probability of the tempos that `isRelated` relates to `bpm`. */
+export function sumProbabilities(
+  scores: ScoredTempo[],
+  bpm: number,
+  isRelated: (bpm: number, referenceBpm: number) => boolean,
+): number {
+  return scores.reduce(
+    (total, score) => total + (isRelated(score.bpm, bpm) ? score.probability : 0),
+    0,
+  );
 }

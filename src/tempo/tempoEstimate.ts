@@ -13,3 +13,10 @@ export interface TempoEstimate {
   /** Increments when the detector concludes that different music is playing. */
   songIndex: number;
 }
+
+const MIN_CONFIDENCE = 0.5;
+
+/** A confident reading shows its decimal, and ends the quiet status. */
+export function isConfident({ confidence }: { confidence: number }): boolean {
+  return confidence >= MIN_CONFIDENCE;
+}

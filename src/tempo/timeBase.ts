@@ -2,11 +2,11 @@
 export const ANALYSIS_RATE = 11_025;
 
 /** Samples at ANALYSIS_RATE per step. Envelopes hold one value per step. */
-export const STEP_LENGTH = 128;
+export const STEP_LENGTH = 256;
 export const STEPS_PER_SECOND = ANALYSIS_RATE / STEP_LENGTH;
 
 /** Steps per batch. Stages after the envelopes take a batch at a time, to share array reads. */
-export const BATCH_STEPS = 8;
+export const BATCH_STEPS = 4;
 
 /** Seconds of audio between estimates. */
 export const HOP_SECONDS = 0.25;

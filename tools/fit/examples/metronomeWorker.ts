@@ -1,0 +1,31 @@
+import { MAX_BPM, MIN_BPM } from '../../../src/tempo/tempoRange';
+import { ANALYSIS_RATE } from '../../../src/tempo/timeBase';
+import { generateSilence, mixInto } from '../../../test/sound/signal';
+import type { Example } from './example';
+import { renderHit } from './hits';
+import { renderExamples, SYNTHETIC_SIGNAL, type RenderTask } from './rendering';
+
+const DRY_PROBABILITY = 0.5;
+
+/** Metronomes over the whole range, some with an accented first beat or faint off-beats. */
+export default function renderMetronomes(task: RenderTask): Promise<Example[]> {
+  return renderExamples(task, DRY_PROBABILITY, (random) => {
+    const bpm = MIN_BPM * (MAX_BPM / MIN_BPM) ** random.uniform(0, 1);
+    const beatLength = (60 * ANALYSIS_RATE) / bpm;
+    const beatsPerBar = random.pick([3, 4, 4]);
+    const click = renderHit(random);
+    const accent = random.chance(0.15) ? renderHit(random) : click;
+    const accentGain = random.chance(0.2) ? random.uniform(1, 2) : 1;
+    const offBeatGain = bpm < 140 && random.chance(0.25) ? random.uniform(0.05, 0.4) : 0;
+
+    const samples = generateSilence(SYNTHETIC_SIGNAL);
+    const firstOffset = random.chance(0.3) ? 0 : random.uniform(0, beatLength);
+    for (let beat = 0; beat * beatLength < samples.length; beat++) {
+      const offset = firstOffset + beat * beatLength;
+      if (beat % beatsPerBar === 0) mixInto(samples, accent, Math.round(offset), accentGain);
+      else mixInto(samples, click, Math.round(offset));
+      mixInto(samples, click, Math.round(offset + beatLength / 2), offBeatGain);
+    }
+    return { samples, bpm };
+  });
+}
