@@ -12,7 +12,7 @@ import { BATCH_STEPS, HOP_SECONDS } from './timeBase';
 import { createTracker, type TrackedTempo } from './tracker';
 
 const BUFFERING_SECONDS = 3;
-const RECENT_SECONDS = 4;
+const RECENT_SECONDS = 3.75;
 
 type Analysis = Omit<TempoEstimate, 'timeSeconds'>;
 
@@ -52,11 +52,11 @@ export function createTempoAnalyzer(weights: Weights): TempoAnalyzer {
     recentSpan.truncate(RECENT_SECONDS);
     const song = songSpan.read();
     const recent = recentSpan.read();
-    const tempo = track(score(song), song.seconds, recent);
+    const tempo = track(score(song), recent);
     if (detectChange(song, recent, tempo.bpm) === 'none') return tempo;
 
     restart(RECENT_SECONDS);
-    return track(score(recent), recent.seconds, recent);
+    return track(score(recent), recent);
   }
 
   function analyze({ isQuiet, hasStopped }: Loudness): Analysis {

@@ -3,12 +3,12 @@ import { isSameTempo } from './tempoRelations';
 
 const INITIAL_HOLD_RATIO = 0.8;
 const FINAL_HOLD_RATIO = 0.03;
-const SETTLING_START_SECONDS = 7;
+const SETTLING_START_SECONDS = 4;
 const SETTLING_SECONDS = 4;
 
 /** Falls as evidence accumulates, so that an early mistake is corrected and a reading settles. */
-function getHoldRatio(secondsHeard: number): number {
-  const progress = (secondsHeard - SETTLING_START_SECONDS) / SETTLING_SECONDS;
+function getHoldRatio(secondsShown: number): number {
+  const progress = (secondsShown - SETTLING_START_SECONDS) / SETTLING_SECONDS;
   const exponent = Math.min(1, Math.max(0, progress));
   return INITIAL_HOLD_RATIO * (FINAL_HOLD_RATIO / INITIAL_HOLD_RATIO) ** exponent;
 }
@@ -20,12 +20,12 @@ function getHoldRatio(secondsHeard: number): number {
 export function selectTempo(
   scores: ScoredTempo[],
   previousBpm: number | null,
-  secondsHeard: number,
+  secondsShown: number,
 ): number {
   const [best] = scores;
   if (previousBpm === null) return best.bpm;
   const held = scores.find(({ bpm }) => isSameTempo(bpm, previousBpm));
-  const threshold = getHoldRatio(secondsHeard) * best.probability;
+  const threshold = getHoldRatio(secondsShown) * best.probability;
   return held && sumProbabilities(scores, previousBpm, isSameTempo) >= threshold
     ? held.bpm
     : best.bpm;

@@ -8,6 +8,7 @@ import { sumProbabilities, type ScoredTempo } from './score';
 import { clampBpm } from './tempoRange';
 import { isSamePulse } from './tempoRelations';
 import { selectTempo } from './tempoSelection';
+import { HOP_SECONDS } from './timeBase';
 
 const SHOW_CONFIDENCE = 0.18;
 const HIDE_CONFIDENCE = 0.08;
@@ -27,13 +28,14 @@ export function createTracker(refinementSpan: Span) {
   const smoothConfidence = createConfidenceSmoother();
   let selectedBpm: number | null = null;
   let rivalRatios: number[] = [];
-  let hasBeat = false;
+  let secondsShown = 0;
 
-  return (scores: ScoredTempo[], secondsHeard: number, recent: Correlogram): TrackedTempo => {
-    selectedBpm = selectTempo(scores, hasBeat ? selectedBpm : null, secondsHeard);
+  return (scores: ScoredTempo[], recent: Correlogram): TrackedTempo => {
+    selectedBpm = selectTempo(scores, selectedBpm, secondsShown);
     const bpm = clampBpm(filterMedian(followDrift(selectedBpm, recent)));
     const confidence = smoothConfidence(sumProbabilities(scores, selectedBpm, isSamePulse));
-    hasBeat = confidence >= (hasBeat ? HIDE_CONFIDENCE : SHOW_CONFIDENCE);
+    const hasBeat = confidence >= (secondsShown > 0 ? HIDE_CONFIDENCE : SHOW_CONFIDENCE);
+    secondsShown = hasBeat ? secondsShown + HOP_SECONDS : 0;
     rivalRatios = selectRivalRatios(scores, bpm, rivalRatios);
     return { bpm, confidence, rivals: rivalRatios.map((ratio) => ratio * bpm), hasBeat };
   };
