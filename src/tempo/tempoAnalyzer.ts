@@ -53,7 +53,7 @@ export function createTempoAnalyzer(weights: Weights): TempoAnalyzer {
     const song = songSpan.read();
     const recent = recentSpan.read();
     const tempo = track(score(song), recent);
-    if (detectChange(song, recent, tempo.bpm) === 'none') return tempo;
+    if (!detectChange(song, recent, tempo.bpm)) return tempo;
 
     restart(RECENT_SECONDS);
     return track(score(recent), recent);
