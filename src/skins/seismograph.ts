@@ -162,6 +162,7 @@ export const seismograph: Skin = {
       { path: drawCircle(padCenter, 68), stroke: PEN, strokeWidth: 5 },
     ],
     label: { fontFamily: BOLD_FONT, fontSize: 46, color: GRAPHITE },
+    labelOffsetY: -1.3,
   },
   metronome: {
     body: [

@@ -74,6 +74,8 @@ export interface PadStyle {
   /** Shown over the face at a tap, then faded out. */
   flash: Shape[];
   label: TextStyle & { fontSize: number };
+  /** For a font whose capitals are not centred in their line. */
+  labelOffsetY?: number;
 }
 
 /** Drawn in a view box of METRONOME_SIZE, with the rod upright. */

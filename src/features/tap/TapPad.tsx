@@ -67,6 +67,7 @@ export function TapPad() {
                   styles.label,
                   pad.label,
                   { fontSize: Math.max(1, pad.label.fontSize * scale) },
+                  { transform: [{ translateY: (pad.labelOffsetY ?? 0) * scale }] },
                 ]}
               >
                 {t('tap.padLabel')}
