@@ -1,11 +1,8 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
+import { pressControls } from '../../test/pressControls';
 import { renderApp } from '../../test/renderApp';
 
 beforeEach(() => jest.useFakeTimers());
-
-async function pressControls(...testIds: string[]) {
-  for (const testId of testIds) await act(async () => fireEvent.press(screen.getByTestId(testId)));
-}
 
 test('the Live tab shows a lamp from another tab', async () => {
   await renderApp();

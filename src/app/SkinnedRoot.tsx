@@ -15,6 +15,7 @@ import { SkinContext } from '../skins/SkinContext';
 import { skins } from '../skins/skins';
 import { SkinTransition } from '../ui/SkinTransition';
 import { TextScaleContext } from '../ui/textScale';
+import { ErrorBoundary } from './ErrorBoundary';
 import { useAppSelector } from './hooks';
 import { RootStack } from './RootStack';
 import type { RootStackParamList } from './routes';
@@ -56,17 +57,19 @@ export function SkinnedRoot({ linking, subscribeToTextScale, children }: Skinned
   return (
     <SkinContext value={skin}>
       <StatusBar style={skin.colorScheme === 'dark' ? 'light' : 'dark'} />
-      <NavigationContainer
-        theme={theme}
-        linking={linking}
-        documentTitle={{ enabled: false }}
-        onReady={SplashScreen.hide}
-      >
-        <TextScaleContext value={textScale}>
-          <RootStack />
-          {children}
-        </TextScaleContext>
-      </NavigationContainer>
+      <TextScaleContext value={textScale}>
+        <ErrorBoundary>
+          <NavigationContainer
+            theme={theme}
+            linking={linking}
+            documentTitle={{ enabled: false }}
+            onReady={SplashScreen.hide}
+          >
+            <RootStack />
+            {children}
+          </NavigationContainer>
+        </ErrorBoundary>
+      </TextScaleContext>
       <SkinTransition />
     </SkinContext>
   );

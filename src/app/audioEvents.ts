@@ -12,6 +12,9 @@ export const clickRequested = createAction('audio/clickRequested');
 /** Stops both. */
 export const audioInterrupted = createAction('audio/interrupted');
 
+/** Stops both, because the error screen shows neither. */
+export const renderFailed = createAction('app/renderFailed');
+
 /** Going to the background stops both; returning resumes neither. */
 export const foregroundChanged = createAction<{ isForeground: boolean }>('app/foregroundChanged');
 

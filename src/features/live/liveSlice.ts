@@ -4,6 +4,7 @@ import {
   clickRequested,
   foregroundChanged,
   listeningRequested,
+  renderFailed,
   type StopReason,
 } from '../../app/audioEvents';
 import type { AudioInputError } from '../../services/audioInput';
@@ -53,6 +54,7 @@ export const liveSlice = createSlice({
         };
       })
       .addCase(clickRequested, (state) => stopListening(state, 'stopped'))
+      .addCase(renderFailed, (state) => stopListening(state, 'stopped'))
       .addCase(audioInterrupted, (state) => stopListening(state, 'interruption'))
       .addCase(foregroundChanged, (state, { payload: { isForeground } }) => {
         state.isForeground = isForeground;

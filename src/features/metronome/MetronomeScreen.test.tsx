@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { pairs } from 'd3-array';
 import { getAnimatedStyle } from 'react-native-reanimated';
+import { pressControls } from '../../../test/pressControls';
 import { renderApp } from '../../../test/renderApp';
 import { DEFAULT_SKIN_ID, skins } from '../../skins/skins';
 
@@ -20,10 +21,6 @@ const advanceTime = (durationMs: number) => act(() => jest.advanceTimersByTimeAs
 /** React renders only between `act` calls, so a long wait is split into short ones. */
 async function advanceInSteps(durationMs: number) {
   for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += 50) await advanceTime(50);
-}
-
-async function pressControls(...testIds: string[]) {
-  for (const testId of testIds) await act(async () => fireEvent.press(screen.getByTestId(testId)));
 }
 
 async function typeTempo(text: string) {

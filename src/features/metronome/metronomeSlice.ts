@@ -4,6 +4,7 @@ import {
   clickRequested,
   foregroundChanged,
   listeningRequested,
+  renderFailed,
   type StopReason,
 } from '../../app/audioEvents';
 import { clampBpm } from '../../tempo/tempoRange';
@@ -106,6 +107,7 @@ export const metronomeSlice = createSlice({
         state.stopReason = null;
       })
       .addCase(listeningRequested, (state) => stopPlaying(state, 'stopped'))
+      .addCase(renderFailed, (state) => stopPlaying(state, 'stopped'))
       .addCase(audioInterrupted, (state) => stopPlaying(state, 'interruption'))
       .addCase(foregroundChanged, (state, { payload: { isForeground } }) => {
         if (!isForeground) stopPlaying(state, 'background');

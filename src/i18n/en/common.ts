@@ -14,6 +14,12 @@ export const common = {
   runningTab: '{{tab}}, running',
   microphoneIsOn: 'The microphone is on',
   metronomeIsPlaying: 'The metronome is playing',
+  renderError: {
+    title: 'Something went wrong',
+    body: 'Your saved readings and settings are safe. The microphone and the metronome are off.',
+    advice: 'If it keeps happening, close the app and open it again.',
+    retry: 'Back to Live',
+  },
   screens: {
     Live: 'Live',
     Tap: 'Tap',
