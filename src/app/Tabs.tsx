@@ -15,7 +15,6 @@ const Tab = createBottomTabNavigator<TabParamList>();
 export function Tabs() {
   return (
     <Tab.Navigator
-      backBehavior="fullHistory"
       detachInactiveScreens
       screenOptions={{ headerShown: false, sceneStyle: styles.scene }}
       // One backdrop and one header behind all tabs, so that the texture has no seam.
