@@ -7,7 +7,8 @@ import type { TraceData } from './traceGeometry';
 
 interface TempoInstrumentsProps {
   bpm: number | null;
-  traceData: TraceData;
+  /** May be null in a skin without a trace. */
+  traceData: TraceData | null;
 }
 
 /** The gauge, above the trace in a skin that has one. */
@@ -18,7 +19,7 @@ export function TempoInstruments({ bpm, traceData }: TempoInstrumentsProps) {
       <View style={styles.gauge}>
         <Gauge bpm={bpm} />
       </View>
-      {trace && (
+      {trace && traceData && (
         <View style={styles.trace}>
           <Trace data={traceData} traceStyle={trace} />
         </View>

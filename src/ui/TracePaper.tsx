@@ -35,7 +35,11 @@ export function TracePaper({ data, scales, plot, traceStyle }: TracePaperProps) 
 
   // The inner offset cancels each redraw's step; the outer one then animates that step.
   return (
-    <MotiView animate={{ translateX: -scrollOffset }} transition={SCROLL_TRANSITION}>
+    <MotiView
+      testID="trace-paper"
+      animate={{ translateX: -scrollOffset }}
+      transition={SCROLL_TRANSITION}
+    >
       <View style={{ transform: [{ translateX: scrollOffset }] }}>
         <Svg width={plot.width + MARKER_WIDTH} height={plot.height}>
           <Path d={timeRules.join('')} stroke={traceStyle.minorGridColor} />

@@ -1,6 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { useAppSelector } from '../../app/hooks';
 import type { RootState } from '../../app/rootReducer';
+import { useSkin } from '../../skins/SkinContext';
 import { TempoInstruments } from '../../ui/TempoInstruments';
 import type { TraceData } from '../../ui/traceGeometry';
 import { selectShownReading } from './liveSelectors';
@@ -18,7 +19,8 @@ const selectTraceData = createSelector(
 );
 
 export function LiveInstruments() {
+  const { trace } = useSkin();
   const bpm = useAppSelector(selectNeedleBpm);
-  const traceData = useAppSelector(selectTraceData);
+  const traceData = useAppSelector((state) => (trace ? selectTraceData(state) : null));
   return <TempoInstruments bpm={bpm} traceData={traceData} />;
 }

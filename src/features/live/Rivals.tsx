@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { shallowEqual } from 'react-redux';
 import { useAppDispatch, useAppSelector } from '../../app/hooks';
 import { Button } from '../../ui/Button';
 import { MIN_TARGET_SIZE, spacing } from '../../ui/metrics';
@@ -10,10 +11,21 @@ import { rivalChosen } from './liveSlice';
 
 const SLOT_INDICES = [0, 1];
 
+function formatRival(bpm: number): string {
+  return bpm.toFixed(1);
+}
+
+function haveSameLabels(firstRivals: number[] = [], secondRivals: number[] = []): boolean {
+  return shallowEqual(firstRivals.map(formatRival), secondRivals.map(formatRival));
+}
+
 export function Rivals() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const currentRivals = useAppSelector((state) => selectShownReading(state)?.rivals);
+  const currentRivals = useAppSelector(
+    (state) => selectShownReading(state)?.rivals,
+    haveSameLabels,
+  );
   // The values are frozen from touch-down to release.
   const [pressedRivals, setPressedRivals] = useState<number[]>();
   const rivals = pressedRivals ?? currentRivals ?? [];
@@ -32,8 +44,8 @@ export function Rivals() {
           <Button
             key={index}
             testID="live-rival"
-            label={rival.toFixed(1)}
-            aria-label={t('live.useRival', { value: rival.toFixed(1) })}
+            label={formatRival(rival)}
+            aria-label={t('live.useRival', { value: formatRival(rival) })}
             onPressIn={() => setPressedRivals(rivals)}
             onPressOut={() => setPressedRivals(undefined)}
             onPress={() => dispatch(rivalChosen(rival))}
