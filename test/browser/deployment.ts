@@ -36,9 +36,13 @@ export const test = base.extend<{ deployment: Deployment }>({
   },
 });
 
-/** Opens the app and waits until its service worker has cached every file. */
+/** Waits until the app's service worker has cached every file. */
+export async function waitForServiceWorker(page: Page): Promise<void> {
+  await page.waitForFunction(() => navigator.serviceWorker.controller?.state === 'activated');
+}
+
 export async function openAndCacheApp(page: Page, url: string): Promise<void> {
   await page.goto(url);
   await page.getByTestId('live-toggle').waitFor();
-  await page.waitForFunction(() => navigator.serviceWorker.controller?.state === 'activated');
+  await waitForServiceWorker(page);
 }

@@ -1,0 +1,71 @@
+import type { Locator } from '@playwright/test';
+import { dragWithFinger, pressControls, tapWithFinger } from '../../browser/input';
+import { waitForOnsets } from '../../metronome/outputProbe';
+import { recordSwing } from '../../metronome/swingProbe';
+import { DEFAULT_SCENARIO, type Driver } from '../driver';
+import type { BrowserApp } from './browserApp';
+import { recordLiveUpdates } from './liveProbe';
+
+const SWIPE_DISTANCE = 160;
+/** Short, so that React renders between two of the app's timers. */
+const CLOCK_STEP_MS = 50;
+/** The page's clock can be paused only at a time that it has not reached. */
+const PAUSE_OFFSET_MS = 60_000;
+
+/** Holds for `durationMs` of the page's own clock, which CPU load cannot stretch. */
+async function holdMouseButton(locator: Locator, durationMs: number): Promise<void> {
+  const { clock, mouse } = locator.page();
+  await clock.pauseAt(Date.now() + PAUSE_OFFSET_MS);
+  await locator.hover();
+  await mouse.down();
+  for (let heldMs = 0; heldMs < durationMs; heldMs += CLOCK_STEP_MS) {
+    await clock.runFor(CLOCK_STEP_MS);
+  }
+  await mouse.up();
+  await clock.resume();
+}
+
+export function createPlaywrightDriver(app: BrowserApp): Driver {
+  const findElement = (testId: string) => app.page.getByTestId(testId).first();
+
+  /** Presses the control while `recording`, which has already begun, goes on. */
+  async function pressWhileRecording<Recording>(testId: string, recording: Promise<Recording>) {
+    const [result] = await Promise.all([recording, pressControls(app.page, testId)]);
+    return result;
+  }
+
+  return {
+    tapToleranceBpm: 0,
+
+    installApp: (scenario) => app.launch({ ...DEFAULT_SCENARIO, ...scenario }),
+    async restartApp(scenario) {
+      await app.waitForWrites();
+      await app.close();
+      await app.launch({ ...DEFAULT_SCENARIO, ...scenario });
+    },
+
+    pressControls: (...testIds) => pressControls(app.page, ...testIds),
+    tapAtTimes: (testId, timesMs) => tapWithFinger(findElement(testId), timesMs),
+    holdControl: (testId, durationMs) => holdMouseButton(findElement(testId), durationMs),
+    swipeLeft: (testId) => dragWithFinger(findElement(testId), -SWIPE_DISTANCE),
+    replaceText: (testId, text) => findElement(testId).fill(text),
+
+    isVisible: (testId) => findElement(testId).isVisible(),
+    isTextVisible: (text) => app.page.getByText(text, { exact: true }).isVisible(),
+    isEnabled: (testId) => findElement(testId).isEnabled(),
+    getText: (testId) => findElement(testId).evaluate((node) => node.ariaLabel ?? node.textContent),
+    takeScreenshot: (testId) => findElement(testId).screenshot(),
+
+    recordLive: (durationSeconds) =>
+      pressWhileRecording('live-toggle', recordLiveUpdates(app.page, durationSeconds)),
+    async recordMetronome(durationSeconds) {
+      const recording = recordSwing(app.page, durationSeconds);
+      const frames = await pressWhileRecording('metronome-toggle', recording);
+      const onsets = await waitForOnsets(app.page, 0);
+      return {
+        clickSeconds: onsets.map(({ seconds }) => seconds),
+        swing: frames.map((frame) => ({ seconds: frame.readSeconds, deflection: frame.radians })),
+      };
+    },
+  };
+}
