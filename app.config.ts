@@ -39,6 +39,8 @@ const config: ExpoConfig = {
   slug: 'tempo-detector',
   description: 'Reads the tempo of the music around you, with tap tempo and a metronome.',
   version: '1.0.0',
+  // Detox passes its scenario in a launch URL.
+  scheme: variantName === 'test' ? 'tempo-detector-test' : undefined,
   platforms: ['ios', 'android', 'web'],
   orientation: 'default',
   userInterfaceStyle: 'automatic',

@@ -92,6 +92,11 @@ module.exports = defineConfig([
       '@typescript-eslint/no-non-null-assertion': 'off',
     },
   },
+  {
+    // The package is added only on a machine with a phone toolchain.
+    files: ['test/acceptance/detox/**'],
+    rules: { 'import/no-unresolved': ['error', { ignore: ['^detox$'] }] },
+  },
   restrictImports(['src/**']),
   restrictImports(
     ['src/tempo/**'],
