@@ -11,14 +11,10 @@ async function loadSound(sound: ClickSound): Promise<AudioBuffer> {
 }
 
 export function createBrowserClickPlayer(): ClickPlayer {
-  let sharedContext: AudioContext | undefined;
-  const getContext = () => (sharedContext ??= new AudioContext({ sampleRate: CLICK_SAMPLE_RATE }));
-
-  return createClickPlayer<AudioBuffer, AudioNode>({
-    getContext,
+  return createClickPlayer<AudioBuffer, AudioNode, AudioContext>({
+    createContext: () => new AudioContext({ sampleRate: CLICK_SAMPLE_RATE }),
     loadSound,
-    acquireSession(onInterruption) {
-      const context = getContext();
+    acquireSession(onInterruption, context) {
       // The event for the previous Stop can arrive after this call.
       let hasStarted = context.state === 'running';
       function handleStateChange() {

@@ -10,10 +10,11 @@ function createPlayer() {
     createGain: jest.fn(() => ({ gain: { value: 1 }, connect: jest.fn() })),
     resume: jest.fn(async () => undefined),
     suspend: jest.fn(async () => undefined),
+    close: jest.fn(async () => undefined),
   };
   const releaseSession = jest.fn();
   const platform = {
-    getContext: jest.fn(() => context),
+    createContext: jest.fn(() => context),
     loadSound: jest.fn(async (sound: string) => sound),
     acquireSession: jest.fn(() => releaseSession),
   };
@@ -25,9 +26,9 @@ function createPlayer() {
 beforeEach(() => jest.useFakeTimers());
 
 test('preloads the sounds without creating a context', () => {
-  const { loadSound, getContext } = createPlayer();
+  const { loadSound, createContext } = createPlayer();
   expect(loadSound).toHaveBeenCalledTimes(3);
-  expect(getContext).not.toHaveBeenCalled();
+  expect(createContext).not.toHaveBeenCalled();
 });
 
 test('sets up the session before it starts the context', async () => {
@@ -75,9 +76,25 @@ test('a resume that never settles times out', async () => {
 });
 
 test('a context that cannot be created is an error', async () => {
-  const { openOutput, getContext } = createPlayer();
-  getContext.mockImplementation(() => {
+  const { openOutput, createContext } = createPlayer();
+  createContext.mockImplementation(() => {
     throw new Error('No audio output.');
   });
   expect((await openOutput())._unsafeUnwrapErr()).toBe('playbackFailed');
+});
+
+test('reuses the context at the next start', async () => {
+  const { openOutput, createContext } = createPlayer();
+  await (await openOutput())._unsafeUnwrap().close();
+  await openOutput();
+  expect(createContext).toHaveBeenCalledTimes(1);
+});
+
+test('replaces a context that failed to resume', async () => {
+  const { openOutput, context, createContext } = createPlayer();
+  context.resume.mockRejectedValueOnce(new Error('Failed to resume audio context.'));
+  await openOutput();
+  await openOutput();
+  expect(context.close).toHaveBeenCalledTimes(1);
+  expect(createContext).toHaveBeenCalledTimes(2);
 });

@@ -32,15 +32,15 @@ interface ClickContext<Buffer, Node> {
   createGain(): GainNode<Node>;
   resume(): Promise<void>;
   suspend(): Promise<void>;
+  close(): Promise<void>;
 }
 
-export interface ClickPlatform<Buffer, Node> {
-  /** Returns the same context at each call. */
-  getContext(): ClickContext<Buffer, Node>;
+export interface ClickPlatform<Buffer, Context> {
+  createContext(): Context;
   /** Decodes the bundled file at CLICK_SAMPLE_RATE. */
   loadSound(sound: ClickSound): Promise<Buffer>;
   /** Returns the function that releases the session. */
-  acquireSession(onInterruption: () => void): () => void;
+  acquireSession(onInterruption: () => void, context: Context): () => void;
 }
 
 function rejectAfterTimeout<Value>(promise: Promise<Value>, timeoutMs: number): Promise<Value> {
@@ -91,8 +91,8 @@ function createOutput<Buffer, Node>(
   };
 }
 
-export function createClickPlayer<Buffer, Node>(
-  platform: ClickPlatform<Buffer, Node>,
+export function createClickPlayer<Buffer, Node, Context extends ClickContext<Buffer, Node>>(
+  platform: ClickPlatform<Buffer, Context>,
 ): ClickPlayer {
   async function loadBuffers(): Promise<Record<ClickSound, Buffer>> {
     const [accent, beat, subdivision] = await Promise.all(CLICK_SOUNDS.map(platform.loadSound));
@@ -102,15 +102,21 @@ export function createClickPlayer<Buffer, Node>(
   let loadedBuffers = loadBuffers();
   // A failed preload is retried, and reported, at the next Play.
   loadedBuffers.catch(() => undefined);
-  let gainNode: GainNode<Node> | undefined;
+
+  function createGraph() {
+    const context = platform.createContext();
+    const gainNode = context.createGain();
+    gainNode.connect(context.destination);
+    return { context, gainNode };
+  }
+
+  // Reused, because on a phone each context creates a JavaScript runtime.
+  let graph: ReturnType<typeof createGraph> | undefined;
 
   async function openOutput(onInterruption: () => void): Promise<ClickOutput> {
-    const context = platform.getContext();
-    if (!gainNode) {
-      gainNode = context.createGain();
-      gainNode.connect(context.destination);
-    }
-    const releaseSession = platform.acquireSession(onInterruption);
+    graph ??= createGraph();
+    const { context, gainNode } = graph;
+    const releaseSession = platform.acquireSession(onInterruption, context);
 
     async function releaseContext(): Promise<void> {
       // In this order, so that the suspension is not reported as an interruption.
@@ -124,7 +130,10 @@ export function createClickPlayer<Buffer, Node>(
       const [buffers] = await rejectAfterTimeout(readiness, CONTEXT_TIMEOUT_MS);
       return createOutput(context, gainNode, buffers, releaseContext);
     } catch (exception) {
-      await releaseContext();
+      // An Android context whose stream failed to reopen never resumes, so the next Play gets a new one.
+      graph = undefined;
+      releaseSession();
+      context.close().catch(() => undefined);
       throw exception;
     }
   }

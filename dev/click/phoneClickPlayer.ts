@@ -10,10 +10,8 @@ import { CLICK_SAMPLE_RATE, createClickPlayer } from './clickPlayer';
 import { SOUND_ASSETS } from './soundAssets';
 
 export function createPhoneClickPlayer(audioSession: AudioSession): ClickPlayer {
-  // Each context creates a JavaScript runtime, so there is one, created at the first Play.
-  let context: AudioContext | undefined;
-  return createClickPlayer<AudioBuffer, AudioNode>({
-    getContext: () => (context ??= new AudioContext({ sampleRate: CLICK_SAMPLE_RATE })),
+  return createClickPlayer<AudioBuffer, AudioNode, AudioContext>({
+    createContext: () => new AudioContext({ sampleRate: CLICK_SAMPLE_RATE }),
     loadSound: (sound) => decodeAudioData(SOUND_ASSETS[sound], CLICK_SAMPLE_RATE),
     acquireSession: (onInterruption) => audioSession.acquire('playback', onInterruption),
   });

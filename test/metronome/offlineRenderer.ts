@@ -40,7 +40,7 @@ function installAudioClockTimers(context: BaseAudioContext): () => void {
 
 function createMetronomeStore(context: any) {
   const clickPlayer = createClickPlayer({
-    getContext: () => context,
+    createContext: () => context,
     // The bundler's binary loader makes each asset a Uint8Array.
     loadSound: (sound) => context.decodeAudioData((SOUND_ASSETS[sound] as any).slice().buffer),
     acquireSession: () => () => undefined,
