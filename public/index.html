@@ -39,19 +39,17 @@
       * {
         touch-action: manipulation;
       }
-      /* White between black shows on any skin. A skin's own shadows are inline styles. */
+      /* Until Tab is used (KeyboardNavigation.tsx), focus that the app moves shows no ring. */
       :focus-visible {
+        outline: none;
+      }
+      /* White between black shows on any skin. A skin's own shadows are inline styles. */
+      [data-keyboard-navigation] :focus-visible {
         outline: 2px solid #fff !important;
         outline-offset: 0;
         box-shadow:
           0 0 0 4px #000,
           inset 0 0 0 2px #000 !important;
-      }
-      /* A field shows its ring after a touch too, where white would glare. */
-      #root input:focus-visible {
-        outline-color: currentColor;
-        outline-offset: -4px;
-        box-shadow: none;
       }
       noscript {
         display: block;

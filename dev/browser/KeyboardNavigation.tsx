@@ -31,6 +31,7 @@ export function KeyboardNavigation() {
     document.addEventListener(
       'keydown',
       ({ key, repeat, isComposing }) => {
+        if (key === 'Tab') document.documentElement.dataset.keyboardNavigation = '';
         if (key === 'Escape' && !repeat && !isComposing && getDepth() > 0) navigation.goBack();
       },
       // Text inputs stop the propagation of key events.

@@ -15,7 +15,7 @@ function DemoBadge({ bpm }: { bpm: number }) {
   return (
     <View role="complementary" aria-label="Demo" style={styles.position}>
       <Surface name="activeButton" style={styles.badge}>
-        <Text variant="caption">Demo groove, {bpm} BPM</Text>
+        <Text variant="caption">Demo: {bpm} BPM</Text>
       </Surface>
     </View>
   );
@@ -44,6 +44,6 @@ export function addDemo(appProps: AppProps, tempoParameter: string): AppProps {
 }
 
 const styles = StyleSheet.create({
-  position: { position: 'absolute', top: 0, alignSelf: 'center', pointerEvents: 'none' },
+  position: { position: 'absolute', top: -2, right: spacing.sm, pointerEvents: 'none' },
   badge: { paddingHorizontal: spacing.sm },
 });

@@ -58,7 +58,7 @@ const styles = StyleSheet.create({
   twoColumns: { maxHeight: MAX_TWO_COLUMN_HEIGHT, marginVertical: 'auto' },
   instrumentColumn: { flex: 1 },
   controlsColumn: { flex: 1.1 },
-  content: { flexGrow: 1, paddingHorizontal: spacing.lg },
+  content: { flexGrow: 1, justifyContent: 'flex-end', paddingHorizontal: spacing.lg },
   instrumentContent: { paddingRight: spacing.xs },
   footer: { paddingHorizontal: spacing.lg },
 });

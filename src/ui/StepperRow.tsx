@@ -2,9 +2,9 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { AnnouncedText } from './AnnouncedText';
 import { RepeatButton } from './RepeatButton';
 import { SettingRow } from './SettingRow';
-import { Text } from './Text';
 
 interface StepperRowProps {
   label: string;
@@ -37,9 +37,9 @@ export function StepperRow({
           disabled={value <= min}
           onStep={() => onChange(Math.max(min, value - 1))}
         />
-        <Text testID={`${testID}-value`} variant="heading" aria-live="polite" style={styles.value}>
-          {value}
-        </Text>
+        <AnnouncedText testID={`${testID}-value`} variant="heading" style={styles.value}>
+          {String(value)}
+        </AnnouncedText>
         <RepeatButton
           testID={`${testID}-plus`}
           icon={Plus}
@@ -54,5 +54,5 @@ export function StepperRow({
 
 const styles = StyleSheet.create({
   stepper: { flexDirection: 'row', alignItems: 'center' },
-  value: { minWidth: 52, textAlign: 'center' },
+  value: { minWidth: 52, paddingHorizontal: 6, textAlign: 'center' },
 });

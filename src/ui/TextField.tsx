@@ -1,5 +1,6 @@
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { useSkin } from '../skins/SkinContext';
+import { AnnouncedText } from './AnnouncedText';
 import { MIN_TARGET_SIZE, spacing } from './metrics';
 import { getSurfaceViewStyle } from './Surface';
 import { Text } from './Text';
@@ -34,9 +35,9 @@ export function TextField({ label, error, ...inputProps }: TextFieldProps) {
         style={[getSurfaceViewStyle(field), typography, styles.input, { color: field.textColor }]}
       />
       {error && (
-        <Text role="alert" aria-live="assertive" variant="caption" tone="danger">
+        <AnnouncedText role="alert" variant="caption" tone="danger">
           {error}
-        </Text>
+        </AnnouncedText>
       )}
     </View>
   );

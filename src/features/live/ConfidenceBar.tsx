@@ -18,6 +18,7 @@ export const ConfidenceBar = memo(function ConfidenceBar() {
   return (
     <View
       testID="live-confidence"
+      accessible
       role="progressbar"
       aria-label={t('live.confidence')}
       aria-valuemin={0}

@@ -2,6 +2,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View, type ListRenderItemInfo } from 'react-native';
 import { useAppSelector } from '../../app/hooks';
+import { AnnouncedText } from '../../ui/AnnouncedText';
 import { Button } from '../../ui/Button';
 import { spacing } from '../../ui/metrics';
 import { Text } from '../../ui/Text';
@@ -42,14 +43,14 @@ export function ReadingList() {
         inputMode="search"
         enterKeyHint="search"
       />
-      <Text testID="saved-count" variant="caption" tone="muted" aria-live="polite">
+      <AnnouncedText testID="saved-count" variant="caption" tone="muted">
         {matches === readings
           ? totalText
           : t('readings.search.matchCount', {
               matchTotal: matches.length.toLocaleString(),
               readings: totalText,
             })}
-      </Text>
+      </AnnouncedText>
     </View>
   );
   const noMatchMessage = (

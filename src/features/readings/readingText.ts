@@ -17,7 +17,7 @@ export function formatTimestamp(timestamp: string): string {
   return (isCurrentYear ? dayAndTimeFormat : dayAndYearFormat).format(date);
 }
 
-/** Chooses the plural form itself: i18next would need Intl.PluralRules, which Hermes lacks. */
+/** Chooses the plural form without Intl.PluralRules, which Hermes lacks. */
 export function formatCount(key: keyof typeof readingStrings.counts, count: number): string {
   return i18n.t(`readings.counts.${key}.${count === 1 ? 'one' : 'other'}`, {
     total: count.toLocaleString(),

@@ -3,6 +3,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppDispatch, useAppSelector } from '../../app/hooks';
+import { AnnouncedText } from '../../ui/AnnouncedText';
 import { Button } from '../../ui/Button';
 import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
@@ -40,9 +41,9 @@ export function PrivacySection() {
         onPress={openForm}
       />
       {hasFailed && (
-        <Text role="alert" tone="danger">
+        <AnnouncedText role="alert" tone="danger">
           {t('settings.privacy.unavailable')}
-        </Text>
+        </AnnouncedText>
       )}
     </Section>
   );
