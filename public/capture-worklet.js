@@ -4,9 +4,15 @@ class CaptureProcessor extends AudioWorkletProcessor {
     super();
     this.frame = new Float32Array(processorOptions.frameLength);
     this.sampleCount = 0;
+    this.isStopRequested = false;
+    this.port.onmessage = () => (this.isStopRequested = true);
   }
 
   process([[samples = []]]) {
+    if (this.isStopRequested) {
+      this.port.postMessage('stopped');
+      return false;
+    }
     for (const sample of samples) {
       this.frame[this.sampleCount++] = sample;
       if (this.sampleCount === this.frame.length) {

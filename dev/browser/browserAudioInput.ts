@@ -10,6 +10,8 @@ import {
 
 const WORKLET_URL = 'capture-worklet.js';
 const WORKLET_NAME = 'capture';
+/** An interrupted context does not run the processor, which then never replies. */
+const PROCESSOR_STOP_TIMEOUT_MS = 1000;
 
 const AUDIO_CONSTRAINTS: MediaTrackConstraints = {
   sampleRate: PREFERRED_SAMPLE_RATE,
@@ -31,16 +33,34 @@ function classifyException(exception: unknown): AudioInputError {
   return ERROR_BY_EXCEPTION_NAME[name] ?? 'captureFailed';
 }
 
+/** Chromium never frees a node, or its context, whose processor was active when it closed. */
+function stopProcessor({ port }: AudioWorkletNode): Promise<void> {
+  return new Promise<void>((resolve) => {
+    setTimeout(resolve, PROCESSOR_STOP_TIMEOUT_MS);
+    port.addEventListener('message', ({ data }) => {
+      if (data === 'stopped') resolve();
+    });
+    port.postMessage('stop');
+  }).finally(() => port.close());
+}
+
 async function connectWorklet(
   stream: MediaStream,
   listener: CaptureListener,
   signal: AbortSignal,
 ): Promise<void> {
   const context = new AudioContext();
-  signal.addEventListener('abort', () => void context.close());
+  let source: MediaStreamAudioSourceNode | null = null;
+  let worklet: AudioWorkletNode | null = null;
+  signal.addEventListener('abort', async () => {
+    // A processor with a connected input stays active.
+    source?.disconnect();
+    if (worklet) await stopProcessor(worklet);
+    await context.close();
+  });
   await context.audioWorklet.addModule(WORKLET_URL);
 
-  const worklet = new AudioWorkletNode(context, WORKLET_NAME, {
+  worklet = new AudioWorkletNode(context, WORKLET_NAME, {
     numberOfOutputs: 0,
     channelCount: 1,
     channelCountMode: 'explicit',
@@ -52,9 +72,9 @@ async function connectWorklet(
     { signal },
   );
   worklet.port.start();
-  signal.addEventListener('abort', () => worklet.port.close());
   worklet.addEventListener('processorerror', () => listener.onError('captureFailed'), { signal });
-  context.createMediaStreamSource(stream).connect(worklet);
+  source = context.createMediaStreamSource(stream);
+  source.connect(worklet);
 
   await context.resume();
   context.addEventListener(
