@@ -30,23 +30,26 @@ export const SkinMiniature = memo(function SkinMiniature({ skin }: { skin: Skin 
     <View aria-hidden inert style={styles.frame}>
       <SkinContext value={skin}>
         <FittedBox size={FULL_SIZE}>
-          {(scale) => (
-            <Surface name="screen" style={[styles.screen, { transform: [{ scale }] }]}>
-              <TempoInstruments bpm={SAMPLE_BPM} traceData={SAMPLE_TRACE} />
-              <Surface name="display" style={styles.display}>
-                <View style={styles.digits}>
-                  <SevenSegmentDigits
-                    text={SAMPLE_BPM.toFixed(1)}
-                    hasDecimalDigit
-                    isDimmed={false}
-                  />
+          {(scale) =>
+            // Nothing is visible before the first layout, so Settings opens without waiting for it.
+            scale > 0 && (
+              <Surface name="screen" style={[styles.screen, { transform: [{ scale }] }]}>
+                <TempoInstruments bpm={SAMPLE_BPM} traceData={SAMPLE_TRACE} />
+                <Surface name="display" style={styles.display}>
+                  <View style={styles.digits}>
+                    <SevenSegmentDigits
+                      text={SAMPLE_BPM.toFixed(1)}
+                      hasDecimalDigit
+                      isDimmed={false}
+                    />
+                  </View>
+                </Surface>
+                <View>
+                  <ButtonFace label={t('live.start')} icon={Mic} variant="primary" size="large" />
                 </View>
               </Surface>
-              <View>
-                <ButtonFace label={t('live.start')} icon={Mic} variant="primary" size="large" />
-              </View>
-            </Surface>
-          )}
+            )
+          }
         </FittedBox>
       </SkinContext>
     </View>
