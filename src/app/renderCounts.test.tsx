@@ -1,6 +1,7 @@
 import { act, render, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
 import { getAnimatedStyle } from 'react-native-reanimated';
+import { advanceTime } from '../../test/advanceTime';
 import { pressControls } from '../../test/pressControls';
 import { generateClickTrack } from '../../test/sound/clickTrack';
 import { splitIntoFrames } from '../../test/sound/signal';
@@ -26,8 +27,6 @@ beforeEach(async () => {
   );
   await screen.findByTestId('live-toggle', {}, { timeout: 120_000 });
 });
-
-const advanceTime = (durationMs: number) => act(() => jest.advanceTimersByTimeAsync(durationMs));
 
 function feedHops(count: number) {
   for (const hop of hops.splice(0, count)) {

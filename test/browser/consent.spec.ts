@@ -1,15 +1,8 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect, test, type Page } from '@playwright/test';
+import { waitForStoredText } from './readings';
 
 const LIVE_BANNER_HEADLINE = 'Build a set list';
-
-function readPreferences(page: Page): Promise<string> {
-  return page.evaluate(async () => {
-    const directory = await navigator.storage.getDirectory();
-    const handle = await directory.getFileHandle('preferences.json');
-    return (await handle.getFile()).text();
-  });
-}
 
 test.use({ locale: 'de-DE' });
 
@@ -25,7 +18,7 @@ test('Accept shows the banner that matches the tab', async ({ page }) => {
 
 test('Reject shows a general banner, and is remembered after a restart', async ({ page }) => {
   await page.getByTestId('consent-reject').click();
-  await expect(async () => expect(await readPreferences(page)).toContain('rejected')).toPass();
+  await waitForStoredText(page, 'preferences.json', 'rejected');
   await page.reload();
   await expect(page.getByTestId('ad-banner')).not.toContainText(LIVE_BANNER_HEADLINE);
   await expect(page.getByRole('dialog')).toBeHidden();

@@ -4,12 +4,8 @@ import { join } from 'node:path';
 import { writeServiceWorker } from '../../tools/web/serviceWorker';
 import { createLaunchOptions } from './chromium';
 import { openAndCacheApp, test, type Deployment } from './deployment';
-import {
-  generateMicrophoneLoop,
-  listenUntilReading,
-  playUntilClick,
-  tapUntilReading,
-} from './toolUse';
+import { enterTempo } from './readings';
+import { generateMicrophoneLoop, listenUntilReading, playUntilClick } from './toolUse';
 
 const NEW_TITLE = 'Tempo Detector 2';
 
@@ -43,7 +39,7 @@ test('Chromium finds the app installable', async ({ deployment }, testInfo) => {
   expect([...manifestErrors, ...installabilityErrors]).toEqual([]);
 });
 
-test('reloads and runs all three tools offline', async ({ createPageWithAudio, deployment }) => {
+test('no request fails after an offline reload', async ({ createPageWithAudio, deployment }) => {
   const page = await createPageWithAudio(generateMicrophoneLoop());
   await openAndCacheApp(page, deployment.url);
   deployment.stopServer();
@@ -53,7 +49,7 @@ test('reloads and runs all three tools offline', async ({ createPageWithAudio, d
 
   await page.reload();
   await listenUntilReading(page);
-  await tapUntilReading(page);
+  await enterTempo(page, 120);
   await playUntilClick(page);
   expect(failedUrls).toEqual([]);
 });
@@ -79,7 +75,7 @@ test('a new version does not disturb listening', async ({ createPageWithAudio, d
   await openAndCacheApp(page, deployment.url);
   await listenUntilReading(page);
   await deployNewVersion(deployment, page);
-  await tapUntilReading(page);
+  await enterTempo(page, 120);
   await expect(page.getByTestId('tab-live-running')).toBeVisible();
   await expect(page).toHaveTitle('Tempo Detector');
 });

@@ -1,11 +1,8 @@
 import { expect, type Page } from '@playwright/test';
 import { openAndCacheApp, test } from './deployment';
-import {
-  generateMicrophoneLoop,
-  listenUntilReading,
-  playUntilClick,
-  tapUntilReading,
-} from './toolUse';
+import { pressControls } from './input';
+import { enterTempo } from './readings';
+import { generateMicrophoneLoop, listenUntilReading, playUntilClick } from './toolUse';
 
 /** Collects the URLs that the page and its service worker request from now on. */
 function recordRequests(page: Page): string[] {
@@ -23,12 +20,9 @@ test.describe('without the Content Security Policy, which would hide an attempt'
     const urls = recordRequests(page);
     await openAndCacheApp(page, deployment.url);
     await listenUntilReading(page);
-    await tapUntilReading(page);
+    await enterTempo(page, 120);
     await playUntilClick(page);
-    await page.getByTestId('open-saved').click();
-    await page.getByTestId('go-back').click();
-    await page.getByTestId('open-settings').click();
-    await page.getByTestId('skin-risograph').click();
+    await pressControls(page, 'open-saved', 'go-back', 'open-settings', 'skin-risograph');
 
     expect(urls).toContain(deployment.url);
     expect(urls.filter((url) => !url.startsWith(deployment.url))).toEqual([]);

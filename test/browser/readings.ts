@@ -1,4 +1,6 @@
-import { expect, type Locator, type Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
+import { generateTaps } from '../tapRuns';
+import { tapWithFinger } from './input';
 
 /** A page of the app's origin on which the app does not run. */
 const BLANK_PAGE_PATH = '/blank.html';
@@ -34,19 +36,10 @@ export async function waitForStoredText(page: Page, name: string, text: string):
   await expect.poll(() => readStoredFile(page, name)).toContain(text);
 }
 
-/** Opens the Tap tab and taps four times. The events carry their timestamps, so no time passes. */
+/** Opens the Tap tab and taps four times. */
 export async function enterTempo(page: Page, bpm: number): Promise<void> {
   await page.getByTestId('tab-tap').click();
-  const position = await getCenter(page.getByTestId('tap-pad'));
-  const session = await page.context().newCDPSession(page);
-  const startSeconds = Date.now() / 1000;
-  for (let index = 0; index < 4; index += 1) {
-    const timestamp = startSeconds + (index * 60) / bpm;
-    for (const type of ['mousePressed', 'mouseReleased'] as const) {
-      const event = { type, timestamp, ...position, button: 'left', clickCount: 1 } as const;
-      await session.send('Input.dispatchMouseEvent', event);
-    }
-  }
+  await tapWithFinger(page.getByTestId('tap-pad'), generateTaps(bpm, 4));
   await expect(page.getByTestId('tap-save')).toBeEnabled();
 }
 
@@ -55,34 +48,6 @@ export async function saveWithLabel(page: Page, source: 'live' | 'tap', label: s
   await page.getByTestId('label-input').fill(label);
   await page.getByTestId('label-done').click();
   await expect(page.getByTestId('label-sheet')).toBeHidden();
-}
-
-export async function getCenter(locator: Locator): Promise<{ x: number; y: number }> {
-  await locator.hover();
-  const { x, y, width, height } = (await locator.boundingBox())!;
-  return { x: x + width / 2, y: y + height / 2 };
-}
-
-export async function dragWithMouse(locator: Locator, deltaX: number): Promise<void> {
-  const { mouse } = locator.page();
-  const { x, y } = await getCenter(locator);
-  await mouse.down();
-  await mouse.move(x + deltaX, y, { steps: 10 });
-  await mouse.up();
-}
-
-export async function dragWithFinger(locator: Locator, deltaX: number, deltaY = 0): Promise<void> {
-  const page = locator.page();
-  const session = await page.context().newCDPSession(page);
-  const { x, y } = await getCenter(locator);
-  const stepCount = 10;
-  for (let step = 0; step <= stepCount; step += 1) {
-    await session.send('Input.dispatchTouchEvent', {
-      type: step === 0 ? 'touchStart' : 'touchMove',
-      touchPoints: [{ x: x + (deltaX * step) / stepCount, y: y + (deltaY * step) / stepCount }],
-    });
-  }
-  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
 
 export async function importFile(page: Page, buffer: Buffer): Promise<void> {

@@ -15,14 +15,6 @@ export async function listenUntilReading(page: Page): Promise<void> {
   });
 }
 
-export async function tapUntilReading(page: Page): Promise<void> {
-  await page.getByTestId('tab-tap').click();
-  await expect(async () => {
-    await page.getByTestId('tap-pad').click();
-    expect(await page.getByTestId('tap-readout').getAttribute('aria-label')).toMatch(/^\d/);
-  }).toPass({ intervals: [350] });
-}
-
 /** Presses Play and waits until the audio graph has rendered a click to its end. */
 export async function playUntilClick(page: Page): Promise<void> {
   await page.evaluate(() => {

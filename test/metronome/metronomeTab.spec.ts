@@ -1,6 +1,7 @@
 import { expect, test, type Page } from '@playwright/test';
 import { getMaxErrorMs } from './clickOnsets';
 import { installOutputProbe, waitForOnsets } from './outputProbe';
+import { recordSwing } from './swingProbe';
 
 // The probe's worklet is a blob.
 test.use({ bypassCSP: true, serviceWorkers: 'block', permissions: [] });
@@ -22,23 +23,6 @@ async function typeTempo(page: Page, text: string) {
 
 async function expectTempo(page: Page, bpm: number) {
   await expect(page.getByTestId('metronome-readout')).toHaveAccessibleName(new RegExp(`^${bpm} `));
-}
-
-/** Samples the rod's angle, with the audio clock, in each frame of the next `durationSeconds`. */
-function recordSwing(page: Page, durationSeconds: number) {
-  return page.getByTestId('pendulum').evaluate(async (rod, duration) => {
-    const frames = [];
-    const endSeconds = window.clickContext.currentTime + duration;
-    while (window.clickContext.currentTime < endSeconds) {
-      await new Promise(requestAnimationFrame);
-      const seconds = window.clickContext.currentTime;
-      // The app's own frame callback may come later in the same frame.
-      await new Promise((resolve) => setTimeout(resolve));
-      const { a, b } = new DOMMatrix(getComputedStyle(rod).transform);
-      frames.push({ seconds, radians: Math.atan2(b, a) });
-    }
-    return frames;
-  }, durationSeconds);
 }
 
 test('clicks on the grid in real time through 300 ms stalls', async ({ page }) => {

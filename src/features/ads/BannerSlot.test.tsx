@@ -2,6 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { act, fireEvent, renderAsync, screen } from '@testing-library/react-native';
 import { I18nextProvider } from 'react-i18next';
 import { Provider } from 'react-redux';
+import { advanceTime } from '../../../test/advanceTime';
 import type { FakeAdService } from '../../../test/standIns/fakeAdService';
 import { createFakeServices } from '../../../test/standIns/fakeServices';
 import { createAppStore } from '../../app/store';
@@ -40,10 +41,6 @@ async function renderSlot(
 
 function isSlotShown(): boolean {
   return screen.queryByTestId('ad-slot') !== null;
-}
-
-async function advanceTime(durationMs: number) {
-  await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
 function fireTouchEvent(eventName: string, remainingTouchCount: number) {

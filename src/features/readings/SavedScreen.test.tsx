@@ -1,4 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { advanceTime } from '../../../test/advanceTime';
+import { pressControls } from '../../../test/pressControls';
 import { createReadings, formatReadingsFile } from '../../../test/readings/createReadings';
 import { renderApp } from '../../../test/renderApp';
 import { createFakeServices } from '../../../test/standIns/fakeServices';
@@ -10,14 +12,10 @@ beforeEach(() => {
   services = createFakeServices();
 });
 
-async function pressControl(testId: string) {
-  await act(async () => fireEvent.press(screen.getAllByTestId(testId)[0]));
-}
-
 async function openSavedScreen(labels: string[]) {
   services.fileStore.disk.files.set('readings.json', formatReadingsFile(createReadings(labels)));
   await renderApp(services);
-  await pressControl('open-saved');
+  await pressControls('open-saved');
 }
 
 function getStoredLabels(): string[] {
@@ -56,12 +54,12 @@ test('a search without a match offers the whole list', async () => {
 describe('a label being typed', () => {
   beforeEach(async () => {
     await openSavedScreen(['Warmup']);
-    await pressControl('reading-row');
+    await pressControls('reading-row');
     fireEvent.changeText(screen.getByTestId('label-input'), ' Encore ');
   });
 
   test.each(['label-done', 'sheet-close', 'reading-send'])('is stored by %s', async (testId) => {
-    await pressControl(testId);
+    await pressControls(testId);
     expect(getStoredLabels()).toEqual(['Encore']);
   });
 
@@ -71,14 +69,14 @@ describe('a label being typed', () => {
   });
 
   test('is stored at a pause', async () => {
-    await act(() => jest.advanceTimersByTimeAsync(1000));
+    await advanceTime(1000);
     expect(getStoredLabels()).toEqual(['Encore']);
   });
 
   test('returns with Undo after Delete', async () => {
-    await pressControl('reading-delete');
+    await pressControls('reading-delete');
     expect(getStoredLabels()).toEqual([]);
-    await pressControl('undo-delete');
+    await pressControls('undo-delete');
     expect(getStoredLabels()).toEqual(['Encore']);
   });
 });
@@ -88,8 +86,8 @@ test.each([
   ['clear-confirm', []],
 ])('Clear all, then %s, leaves %j', async (testId, expectedLabels) => {
   await openSavedScreen(['A', 'B']);
-  await pressControl('saved-clear');
-  await pressControl(testId);
+  await pressControls('saved-clear');
+  await pressControls(testId);
   expect(getStoredLabels()).toEqual(expectedLabels);
 });
 
@@ -99,6 +97,6 @@ test.each([
 ])('a failure of %s is explained', async (testId, message) => {
   services.fileTransfer.isFailing = true;
   await openSavedScreen(['A']);
-  await pressControl(testId);
+  await pressControls(testId);
   expect(screen.getByTestId('transfer-report')).toHaveTextContent(message);
 });

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getAnimatedStyle } from 'react-native-reanimated';
+import { advanceTime } from '../../../test/advanceTime';
 import { renderApp } from '../../../test/renderApp';
 import { generateTaps } from '../../../test/tapRuns';
 
@@ -40,7 +41,7 @@ test("shows the whole run's tempo past eight taps", () => {
 
 test('keeps the value available after tapping stops', async () => {
   touchPad(generateTaps(120, 4));
-  await act(() => jest.advanceTimersByTimeAsync(3000));
+  await advanceTime(3000);
   expect(screen.getByTestId('tap-readout')).toHaveAccessibleName(/^120\.0 /);
   expect(screen.getByTestId('tap-send')).toBeEnabled();
 });
