@@ -4,7 +4,7 @@ import { useLayoutMode } from '../../ui/useLayoutMode';
 import { ReadingActions } from '../readings/ReadingActions';
 import { LiveInstruments } from './LiveInstruments';
 import { LiveReadout } from './LiveReadout';
-import { selectShownReading } from './liveSelectors';
+import { selectLiveTempo } from './liveSelectors';
 import { LiveStatus } from './LiveStatus';
 import { LiveToggle } from './LiveToggle';
 import { MicrophoneNotice } from './MicrophoneNotice';
@@ -31,7 +31,7 @@ export function LiveScreen() {
       {!isReadoutUnderGauge && <LiveReadout />}
       <LiveStatus />
       <Rivals />
-      <ReadingActions source="live" selectTempo={selectShownReading} />
+      <ReadingActions source="live" selectTempo={selectLiveTempo} />
     </InstrumentLayout>
   );
 }

@@ -1,5 +1,6 @@
 import type { RootState } from '../../app/rootReducer';
 import type { live as liveStrings } from '../../i18n/en/live';
+import { roundBpm } from '../readings/reading';
 import { isConfident, type LiveReading } from './liveReading';
 import { getShownReading, isActive } from './liveState';
 
@@ -11,6 +12,12 @@ export function selectIsLiveActive({ live }: RootState): boolean {
 
 export function selectShownReading({ live }: RootState): LiveReading | null {
   return getShownReading(live);
+}
+
+/** The tempo for Save and Send. Shown as 127.5, it must round to 128 even if it is 127.46. */
+export function selectLiveTempo(state: RootState): LiveReading | null {
+  const reading = selectShownReading(state);
+  return reading && isConfident(reading) ? { ...reading, bpm: roundBpm(reading.bpm) } : reading;
 }
 
 /** True while the number on screen is an earlier reading, kept after the beat was lost. */
