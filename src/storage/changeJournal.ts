@@ -1,31 +1,45 @@
 import * as v from 'valibot';
 import type { JournalStore } from '../services/fileStore';
 import { parseFile, serializeFile, type FileFormat } from './fileFormat';
-import type { Changes } from './mergeRecords';
+import { isChangeApplied, type RecordChange, type Records } from './recordChanges';
 
-/** Holds changes from the moment they are made until they are in the file. */
-export class ChangeJournal<Content extends object> {
-  private readonly format: FileFormat<Changes<Content>>;
+const journalSchema = v.object({
+  changes: v.array(v.object({ key: v.string(), value: v.optional(v.unknown()) })),
+});
+
+/**
+ * Holds each record's latest change until it is in the file. All instances of the app share it, so
+ * none removes a change unless it has saved or superseded that change.
+ */
+export class ChangeJournal {
+  private readonly format: FileFormat<{ changes: RecordChange[] }>;
 
   constructor(
     private readonly journalStore: JournalStore,
-    { name, version, schema }: FileFormat<Content>,
+    { name, version }: { name: string; version: number },
   ) {
-    this.format = {
-      name,
-      version,
-      schema: v.object({ base: schema, local: schema }),
-      salvageContent: () => null,
-    };
+    this.format = { name, version, schema: journalSchema, salvageContent: () => null };
   }
 
-  readChanges(): Changes<Content> | null {
+  readChanges(): RecordChange[] {
     const entry = parseFile(this.format, this.journalStore.readEntry(this.format.name));
-    return entry.status === 'valid' ? entry.content : null;
+    return entry.status === 'valid' ? entry.content.changes : [];
   }
 
-  /** Null empties the journal. */
-  writeChanges(changes: Changes<Content> | null): void {
-    this.journalStore.writeEntry(this.format.name, changes && serializeFile(this.format, changes));
+  addChanges(changes: RecordChange[]): void {
+    const changedKeys = new Set(changes.map(({ key }) => key));
+    const otherChanges = this.readChanges().filter(({ key }) => !changedKeys.has(key));
+    this.writeChanges([...otherChanges, ...changes]);
+  }
+
+  removeSavedChanges(savedRecords: Records): void {
+    this.writeChanges(
+      this.readChanges().filter((change) => !isChangeApplied(savedRecords, change)),
+    );
+  }
+
+  private writeChanges(changes: RecordChange[]): void {
+    const text = changes.length > 0 ? serializeFile(this.format, { changes }) : null;
+    this.journalStore.writeEntry(this.format.name, text);
   }
 }

@@ -57,3 +57,9 @@ test('playing the metronome is not stored', async () => {
   await waitForSync();
   expect(app.fileStore.stepCount).toBe(0);
 });
+
+test('every preference is a record of its own', async () => {
+  const { settings, metronome } = await loadPreferences(preferencesV1);
+  const recordKeys = [...preferencesFile.splitContent({ settings, metronome }).keys()];
+  expect(recordKeys).toEqual([...Object.keys(settings), ...Object.keys(metronome)]);
+});

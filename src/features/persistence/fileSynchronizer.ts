@@ -3,6 +3,7 @@ import type { AppStore } from '../../app/store';
 import type { Services } from '../../services/services';
 import { AtomicJsonFile, type LoadOutcome, type StorageError } from '../../storage/atomicJsonFile';
 import { ChangeJournal } from '../../storage/changeJournal';
+import { applyChanges, findChanges, type RecordChange } from '../../storage/recordChanges';
 import { fileLoaded, selectIsLoaded, syncFinished } from './persistenceSlice';
 import type { StoredFile } from './storedFile';
 
@@ -12,7 +13,7 @@ const MAX_RETRY_DELAY_MS = 15_000;
 /** Keeps one file and its part of the store equal. Each pass loads, merges, then saves. */
 export class FileSynchronizer<Content extends object> {
   private readonly file: AtomicJsonFile<Content>;
-  private readonly journal?: ChangeJournal<Content>;
+  private readonly journal?: ChangeJournal;
   private readonly initialContent: Content;
   /** The content that the store and the file last had in common. */
   private baseContent: Content;
@@ -40,10 +41,11 @@ export class FileSynchronizer<Content extends object> {
     let observedContent = this.getLocalContent();
     const unsubscribers = [
       this.store.subscribe(() => {
-        if (this.getLocalContent() === observedContent) return;
+        const previousContent = observedContent;
         observedContent = this.getLocalContent();
-        if (this.isReplacingContent) return;
-        this.updateJournal();
+        if (observedContent === previousContent || this.isReplacingContent) return;
+        // A file that never loads, such as one from a newer version, would never empty its journal.
+        if (this.isLoaded()) this.journal?.addChanges(this.findChangesSince(previousContent));
         this.requestSync();
       }),
       // Timers stop in the background, so a save that awaits its retry goes out now.
@@ -88,7 +90,7 @@ export class FileSynchronizer<Content extends object> {
         if (content === this.baseContent) return okAsync();
         return this.file.save(content).map(() => {
           this.baseContent = content;
-          this.updateJournal();
+          this.journal?.removeSavedChanges(this.storedFile.splitContent(content));
         });
       });
   }
@@ -106,29 +108,27 @@ export class FileSynchronizer<Content extends object> {
   }
 
   private mergeIntoStore(stored: Content): void {
-    const base = this.baseContent;
-    const local = this.getLocalContent();
-    const hasLocalChanges = local !== base;
-    const merged = hasLocalChanges ? this.storedFile.mergeContent({ base, local, stored }) : stored;
-    this.replaceLocalContent(merged);
+    const hasLocalChanges = this.getLocalContent() !== this.baseContent;
+    this.replaceLocalContent(
+      hasLocalChanges ? this.patchContent(stored, this.findChangesSince(this.baseContent)) : stored,
+    );
     this.baseContent = hasLocalChanges ? stored : this.getLocalContent();
   }
 
   private replayJournal(): void {
-    const changes = this.journal?.readChanges();
-    if (!changes) return;
-    const stored = this.getLocalContent();
-    this.replaceLocalContent(this.storedFile.mergeContent({ ...changes, stored }));
+    const changes = this.journal?.readChanges() ?? [];
+    if (changes.length === 0) return;
+    this.replaceLocalContent(this.patchContent(this.getLocalContent(), changes));
   }
 
-  private updateJournal(): void {
-    // Before the first load, the journal holds the changes of an earlier launch.
-    if (!this.isLoaded()) return;
-    const base = this.baseContent;
-    const local = this.getLocalContent();
-    this.journal?.writeChanges(
-      local === base ? null : this.storedFile.compactChanges({ base, local }),
-    );
+  private findChangesSince(content: Content): RecordChange[] {
+    const { splitContent } = this.storedFile;
+    return findChanges(splitContent(content), splitContent(this.getLocalContent()));
+  }
+
+  private patchContent(content: Content, changes: RecordChange[]): Content {
+    const { splitContent, joinRecords } = this.storedFile;
+    return joinRecords(applyChanges(splitContent(content), changes));
   }
 
   private scheduleRetry(error: StorageError | null): void {

@@ -1,6 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
 import * as v from 'valibot';
-import { mergeRecords } from '../../storage/mergeRecords';
 import { metronomeSettingsSchema } from '../metronome/metronomeSettings';
 import { metronomeSettingsLoaded, selectMetronomeSettings } from '../metronome/metronomeSlice';
 import { settingsSchema } from '../settings/settingsSchema';
@@ -21,16 +20,20 @@ function salvageFields<Section>(schema: v.GenericSchema<unknown, Section>, json:
   return v.parse(schema, Object.fromEntries(validFields));
 }
 
+function salvageSections({ settings, metronome }: Record<string, unknown>) {
+  return {
+    settings: salvageFields(settingsSchema, settings),
+    metronome: salvageFields(metronomeSettingsSchema, metronome),
+  };
+}
+
 export const preferencesFile: StoredFile<v.InferOutput<typeof preferencesSchema>> = {
   name: 'preferences',
   version: 1,
   schema: preferencesSchema,
   salvageContent(json) {
     if (!v.is(uncheckedObjectSchema, json) || !(json.settings || json.metronome)) return null;
-    return {
-      settings: salvageFields(settingsSchema, json.settings),
-      metronome: salvageFields(metronomeSettingsSchema, json.metronome),
-    };
+    return salvageSections(json);
   },
   selectContent: createSelector(
     [selectSettings, selectMetronomeSettings],
@@ -40,10 +43,10 @@ export const preferencesFile: StoredFile<v.InferOutput<typeof preferencesSchema>
     settingsLoaded(settings),
     metronomeSettingsLoaded(metronome),
   ],
-  mergeContent({ base, local, stored }) {
-    const mergeSection = <Name extends keyof typeof base>(name: Name) =>
-      mergeRecords({ base: base[name], local: local[name], stored: stored[name] });
-    return { settings: mergeSection('settings'), metronome: mergeSection('metronome') };
+  // No field name occurs in both sections.
+  splitContent: ({ settings, metronome }) => new Map(Object.entries({ ...settings, ...metronome })),
+  joinRecords(records) {
+    const fields = Object.fromEntries(records);
+    return salvageSections({ settings: fields, metronome: fields });
   },
-  compactChanges: (changes) => changes,
 };

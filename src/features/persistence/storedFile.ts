@@ -1,7 +1,7 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
 import type { RootState } from '../../app/rootReducer';
 import type { FileFormat } from '../../storage/fileFormat';
-import type { Changes, MergeInput } from '../../storage/mergeRecords';
+import type { Records } from '../../storage/recordChanges';
 import type { StoredFileName } from './persistenceSlice';
 
 /** A file format together with the part of the store that it holds. */
@@ -10,7 +10,7 @@ export interface StoredFile<Content extends object> extends FileFormat<Content> 
   /** Must return the same object until the content changes. */
   selectContent(state: RootState): Content;
   createLoadActions(content: Content): UnknownAction[];
-  mergeContent(input: MergeInput<Content>): Content;
-  /** A smaller pair that merges to the same result. */
-  compactChanges(changes: Changes<Content>): Changes<Content>;
+  splitContent(content: Content): Records;
+  /** The inverse of `splitContent`. It omits invalid records. */
+  joinRecords(records: Records): Content;
 }
