@@ -2,7 +2,7 @@ import type { AddListener } from '../../app/storeTypes';
 import { i18n } from '../../i18n/i18n';
 import { readingDeleted, undoExpired } from './readingsSlice';
 
-export const UNDO_TIMEOUT_MS = 5000;
+const UNDO_TIMEOUT_MS = 5000;
 
 /** Each deletion restarts the timeout, so one Undo restores a whole run of them. */
 export function addUndoTimeoutListener(addListener: AddListener): void {

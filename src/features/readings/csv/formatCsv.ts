@@ -1,12 +1,13 @@
 import Papa from 'papaparse';
 import { formatBpm, type Reading } from '../reading';
 import { COLUMNS } from './columns';
-import { escapeCellText } from './textEscaping';
+import { createCellEscaper } from './textEscaping';
 
 // Without it, Excel decodes the file in the system's legacy code page.
 const BYTE_ORDER_MARK = '\uFEFF';
 
 export function formatReadingsCsv(readings: Reading[]): string {
+  const escapeCellText = createCellEscaper();
   const rows = readings.map((reading) => {
     const cells = { ...reading, label: escapeCellText(reading.label), bpm: formatBpm(reading.bpm) };
     return COLUMNS.map(({ field }) => cells[field]);
