@@ -1,6 +1,6 @@
-import { mean, range } from 'd3-array';
+import { mean, median, range } from 'd3-array';
 import { createRandom } from '../../../test/sound/random';
-import { addScatter, generateTaps } from '../../../test/tapRuns';
+import { addDrift, addScatter, generateTaps } from '../../../test/tapRuns';
 import { fitRunTempo, formatMargin } from './runFit';
 import { estimateTapTempo } from './tapTempo';
 
@@ -16,17 +16,44 @@ test('fits even taps exactly', () => {
   });
 });
 
+function simulateRuns(tapCount: number, scatterMs: number, driftMs = 0) {
+  const random = createRandom(tapCount);
+  const runs = range(5000).map(() => {
+    const bpm = random.uniform(40, 220);
+    const evenTaps = generateTaps(bpm, tapCount);
+    const taps = driftMs > 0 ? addDrift(evenTaps, driftMs, random) : evenTaps;
+    const fit = fitTaps(addScatter(taps, scatterMs, random));
+    return { fit, isCovered: fit !== null && Math.abs(fit.bpm - bpm) <= fit.marginBpm };
+  });
+  return {
+    coverage: mean(runs, ({ isCovered }) => Number(isCovered)),
+    medianMarginBpm: median(runs, ({ fit }) => fit?.marginBpm),
+  };
+}
+
 test.each([9, 16, 32, 64])(
-  'the interval over %i taps covers the truth in 94% to 96% of runs',
+  'with independent errors, the interval over %i taps covers the truth in 94% to 96% of runs',
   (tapCount) => {
-    const random = createRandom(tapCount);
-    const coverage = mean(range(5000), () => {
-      const bpm = random.uniform(40, 220);
-      const fit = fitTaps(addScatter(generateTaps(bpm, tapCount), 20, random));
-      return Number(fit !== null && Math.abs(fit.bpm - bpm) <= fit.marginBpm);
-    });
+    const { coverage } = simulateRuns(tapCount, 20);
     expect(coverage).toBeGreaterThan(0.94);
     expect(coverage).toBeLessThan(0.96);
+  },
+);
+
+test('with independent errors, the median margin over 32 taps is under 0.3 BPM', () => {
+  expect(simulateRuns(32, 20).medianMarginBpm).toBeLessThan(0.3);
+});
+
+test.each([
+  { tapCount: 9, scatterMs: 0, driftMs: 20, minCoverage: 0.75 },
+  { tapCount: 16, scatterMs: 0, driftMs: 20, minCoverage: 0.85 },
+  { tapCount: 32, scatterMs: 0, driftMs: 20, minCoverage: 0.92 },
+  { tapCount: 32, scatterMs: 10, driftMs: 15, minCoverage: 0.92 },
+  { tapCount: 64, scatterMs: 20, driftMs: 10, minCoverage: 0.92 },
+])(
+  'with $driftMs ms of drift a beat, coverage over $tapCount taps is above $minCoverage',
+  ({ tapCount, scatterMs, driftMs, minCoverage }) => {
+    expect(simulateRuns(tapCount, scatterMs, driftMs).coverage).toBeGreaterThan(minCoverage);
   },
 );
 

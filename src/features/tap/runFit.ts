@@ -1,5 +1,5 @@
 import { MS_PER_MINUTE } from '../units/tempoUnits';
-import { fitSlope, type DataPoint } from './slopeFit';
+import { fitSlope, fitSlopeAllowingDrift, type DataPoint } from './slopeFit';
 import { getIntervals, MAX_DEVIATION_BEATS } from './tapTempo';
 
 const MIN_FITTED_TAP_COUNT = 7;
@@ -45,8 +45,8 @@ export function fitRunTempo(taps: readonly number[], approximateBpm: number): Ru
   const onBeatRatio = points.length / Math.max(taps.length, beatCount);
   if (points.length < MIN_FITTED_TAP_COUNT || onBeatRatio < MIN_ON_BEAT_RATIO) return null;
 
-  const { slope, slopeMargin, residualDeviation } = fitSlope(points);
-  if (residualDeviation > MAX_RESIDUAL_BEATS * slope) return null;
+  const { slope, slopeMargin } = fitSlopeAllowingDrift(points);
+  if (fitSlope(points, 0).residualDeviation > MAX_RESIDUAL_BEATS * slope) return null;
   const bpm = MS_PER_MINUTE / slope;
   return { bpm, marginBpm: (bpm * slopeMargin) / slope, tapCount: points.length };
 }
