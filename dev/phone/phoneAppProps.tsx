@@ -2,11 +2,12 @@ import { randomUUID } from 'expo-crypto';
 import * as DocumentPicker from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import * as Sharing from 'expo-sharing';
-import { AudioManager, AudioRecorder } from 'react-native-audio-api';
-import type { AppProps } from '../../src/app/App';
 import { Platform } from 'react-native';
+import { AudioContext, AudioManager, AudioRecorder, decodeAudioData } from 'react-native-audio-api';
+import type { AppProps } from '../../src/app/App';
 import { createLocalAds } from '../ads/localAds';
 import { createPhoneClickPlayer } from '../click/phoneClickPlayer';
+import { SOUND_ASSETS } from '../click/soundAssets';
 import { createAudioSession } from './audioSession';
 import { createPhoneAudioInput } from './phoneAudioInput';
 import { createPhoneDevice } from './phoneDevice';
@@ -26,7 +27,12 @@ export function createPhoneAppProps(): AppProps {
         audioSession,
         recorder: new AudioRecorder(),
       }),
-      clickPlayer: createPhoneClickPlayer(audioSession),
+      clickPlayer: createPhoneClickPlayer({
+        AudioContextClass: AudioContext,
+        decodeAudioData,
+        audioSession,
+        soundAssets: SOUND_ASSETS,
+      }),
       vibrator: phoneVibrator,
       device: createPhoneDevice(),
       fileStore: createPhoneFileStore(File, Paths.document),
