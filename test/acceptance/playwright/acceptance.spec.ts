@@ -12,6 +12,9 @@ const test = base.extend<{ driver: Driver }>({
   },
 });
 
+// A check with a restart launches Chromium twice.
+test.describe.configure({ timeout: 180_000 });
+
 for (const [title, runCheck] of Object.entries(ACCEPTANCE_CHECKS)) {
   test(title, ({ driver }) => runCheck(driver));
 }
