@@ -42,6 +42,8 @@ export function KeyboardNavigation() {
       if (depth === previousDepth) return;
       if (depth < previousDepth) focusedElementByDepth[depth]?.focus({ preventScroll: true });
       focusFirstControl();
+      // An element of a closed screen would keep that whole screen in memory.
+      focusedElementByDepth.splice(depth + 1);
       previousDepth = depth;
     });
 
