@@ -4,23 +4,13 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import { range } from 'd3-array';
 import { I18nextProvider } from 'react-i18next';
 import { Provider } from 'react-redux';
+import { createReading } from '../../../test/readings/createReadings';
 import { rootReducer } from '../../app/rootReducer';
 import type { RootScreenProps, RootStackParamList } from '../../app/routes';
 import { i18n } from '../../i18n/i18n';
 import type { Reading } from '../readings/reading';
 import { readingsSlice } from '../readings/readingsSlice';
 import { UnitsSheet } from './UnitsSheet';
-
-function createReading(label: string, bpm: number): Reading {
-  return {
-    id: label,
-    label,
-    bpm,
-    source: 'tap',
-    confidence: null,
-    createdAt: '2027-01-01T00:00:00.000Z',
-  };
-}
 
 function renderSheet(params: RootStackParamList['Units'], items: Reading[] = []) {
   const preloadedState = { readings: { ...readingsSlice.getInitialState(), items } };
@@ -64,29 +54,30 @@ test.each([
   [128, '0.0%', 'Leave at 128.0'],
   [63, '+1.6%', 'Speed up from 63.0 to 64.0 (half time)'],
 ])('a saved %d matches 128 at %s', (savedBpm, expectedPercent, expectedInstruction) => {
-  renderSheet({ bpm: 128 }, [createReading('Opener', savedBpm)]);
+  renderSheet({ bpm: 128 }, [createReading(0, { label: 'Opener', bpm: savedBpm })]);
   expect(screen.getByTestId('units-match')).toHaveTextContent(
     `Opener${expectedPercent}${expectedInstruction}`,
   );
 });
 
 test('pitching this track instead reverses the direction', () => {
-  renderSheet({ bpm: 128 }, [createReading('Opener', 125)]);
+  renderSheet({ bpm: 128 }, [createReading(0, { label: 'Opener', bpm: 125 })]);
   fireEvent.press(screen.getByTestId('units-pitched-current'));
   expect(screen.getByText('−2.3%')).toBeOnTheScreen();
   expect(screen.getByText('Slow down from 128.0 to 125.0')).toBeOnTheScreen();
 });
 
 test('does not match a saved reading with itself', () => {
-  renderSheet({ bpm: 128, readingId: 'Peak' }, [
-    createReading('Peak', 128),
-    createReading('Opener', 125),
+  const reading = createReading(0, { label: 'Peak', bpm: 128 });
+  renderSheet({ bpm: 128, readingId: reading.id }, [
+    reading,
+    createReading(1, { label: 'Opener', bpm: 125 }),
   ]);
   expect(screen.getByTestId('units-match')).toHaveTextContent(/^Opener/);
 });
 
 test('names an unlabelled reading by its tempo', () => {
-  renderSheet({ bpm: 128 }, [createReading('', 125)]);
+  renderSheet({ bpm: 128 }, [createReading(0, { label: '', bpm: 125 })]);
   expect(screen.getByTestId('units-match')).toHaveTextContent(/^125\.0 BPM/);
 });
 
@@ -96,14 +87,14 @@ test('suggests saving when there are no readings', () => {
 });
 
 test('says when no reading is near', () => {
-  renderSheet({ bpm: 128 }, [createReading('Ballad', 90)]);
+  renderSheet({ bpm: 128 }, [createReading(0, { label: 'Ballad', bpm: 90 })]);
   expect(screen.getByText(/^No saved reading is within 8%/)).toBeOnTheScreen();
 });
 
 test('shows 10,000 matches a page at a time', () => {
   renderSheet(
     { bpm: 128 },
-    range(10_000).map((index) => createReading(`Track ${index}`, 126)),
+    range(10_000).map((index) => createReading(index, { bpm: 126 })),
   );
   expect(screen.getAllByTestId('units-match')).toHaveLength(20);
   fireEvent.press(screen.getByTestId('units-more'));
