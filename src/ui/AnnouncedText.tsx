@@ -20,5 +20,6 @@ export function AnnouncedText(props: AnnouncedTextProps) {
     announcedText.current = text;
   }, [text]);
 
-  return <Text aria-live={isAlert ? 'assertive' : 'polite'} {...props} />;
+  // React Native translates `aria-live` on a View but not on a Text.
+  return <Text accessibilityLiveRegion={isAlert ? 'assertive' : 'polite'} {...props} />;
 }
