@@ -18,6 +18,15 @@ export function ClearReadingsSheet({ navigation }: RootScreenProps<'ClearReading
     dispatch(readingsCleared());
   }
 
+  // The browser's Forward can reopen this sheet after it has cleared the list.
+  if (readingCount === 0) {
+    return (
+      <Sheet testID="clear-sheet" title={t('readings.empty.title')} onDismiss={navigation.goBack}>
+        <Text>{t('readings.empty.body')}</Text>
+      </Sheet>
+    );
+  }
+
   return (
     <Sheet
       testID="clear-sheet"

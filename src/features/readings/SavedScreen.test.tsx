@@ -100,3 +100,11 @@ test.each([
   await pressControls(testId);
   expect(screen.getByTestId('transfer-report')).toHaveTextContent(message);
 });
+
+test('the Clear all sheet offers no deletion once the list is empty', async () => {
+  await openSavedScreen(['Warmup']);
+  await pressControls('saved-clear');
+  services.fileStore.disk.files.set('readings.json', formatReadingsFile([]));
+  await act(async () => services.fileStore.emitMove('readings.json'));
+  expect(screen.getByTestId('clear-sheet')).toHaveTextContent(/^No saved tempos yet/);
+});
