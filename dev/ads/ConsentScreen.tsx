@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Button } from '../../src/ui/Button';
+import { DoublePressBoundary } from '../../src/ui/DoublePressBoundary';
 import { spacing } from '../../src/ui/metrics';
 import { StackScreen } from '../../src/ui/StackScreen';
 import { useLayoutMode } from '../../src/ui/useLayoutMode';
@@ -30,53 +31,55 @@ export function ConsentScreen({ storedChoice, onChoose, onDismiss }: ConsentForm
     >
       {/* A Modal is its own native root, so it needs its own provider. */}
       <SafeAreaProvider>
-        <StackScreen
-          role="none"
-          title={title}
-          onBack={isManaging || storedChoice ? goBack : undefined}
-        >
-          {/* The text takes the initial focus, so that no answer is preselected. */}
-          <ScrollView
-            key={String(isManaging)}
-            tabIndex={0}
-            style={styles.scrollView}
-            contentContainerStyle={styles.content}
+        <DoublePressBoundary screenName={isManaging ? 'ConsentDetails' : 'ConsentSummary'}>
+          <StackScreen
+            role="none"
+            title={title}
+            onBack={isManaging || storedChoice ? goBack : undefined}
           >
-            {isManaging ? (
-              <ConsentDetails choice={draftChoice} onChange={setDraftChoice} />
-            ) : (
-              <ConsentSummary />
-            )}
-          </ScrollView>
-          <View style={[styles.footer, isTwoColumn && styles.row]}>
-            {!isManaging && (
-              <View style={[styles.row, isTwoColumn && styles.doubleWidth]}>
-                <Button
-                  testID="consent-reject"
-                  variant="primary"
-                  label={t('ads.consent.reject')}
-                  onPress={() => onChoose('rejected')}
-                  style={styles.singleWidth}
-                />
-                <Button
-                  testID="consent-accept"
-                  variant="primary"
-                  label={t('ads.consent.accept')}
-                  onPress={() => onChoose('accepted')}
-                  style={styles.singleWidth}
-                />
-              </View>
-            )}
-            {/* One element for both pages, so that it keeps the focus. */}
-            <Button
-              testID={isManaging ? 'consent-save' : 'consent-manage'}
-              variant={isManaging ? 'primary' : 'secondary'}
-              label={t(isManaging ? 'ads.consent.save' : 'ads.consent.manage')}
-              onPress={() => (isManaging ? onChoose(draftChoice) : setIsManaging(true))}
-              style={isTwoColumn && styles.singleWidth}
-            />
-          </View>
-        </StackScreen>
+            {/* The text takes the initial focus, so that no answer is preselected. */}
+            <ScrollView
+              key={String(isManaging)}
+              tabIndex={0}
+              style={styles.scrollView}
+              contentContainerStyle={styles.content}
+            >
+              {isManaging ? (
+                <ConsentDetails choice={draftChoice} onChange={setDraftChoice} />
+              ) : (
+                <ConsentSummary />
+              )}
+            </ScrollView>
+            <View style={[styles.footer, isTwoColumn && styles.row]}>
+              {!isManaging && (
+                <View style={[styles.row, isTwoColumn && styles.doubleWidth]}>
+                  <Button
+                    testID="consent-reject"
+                    variant="primary"
+                    label={t('ads.consent.reject')}
+                    onPress={() => onChoose('rejected')}
+                    style={styles.singleWidth}
+                  />
+                  <Button
+                    testID="consent-accept"
+                    variant="primary"
+                    label={t('ads.consent.accept')}
+                    onPress={() => onChoose('accepted')}
+                    style={styles.singleWidth}
+                  />
+                </View>
+              )}
+              {/* One element for both pages, so that it keeps the focus. */}
+              <Button
+                testID={isManaging ? 'consent-save' : 'consent-manage'}
+                variant={isManaging ? 'primary' : 'secondary'}
+                label={t(isManaging ? 'ads.consent.save' : 'ads.consent.manage')}
+                onPress={() => (isManaging ? onChoose(draftChoice) : setIsManaging(true))}
+                style={isTwoColumn && styles.singleWidth}
+              />
+            </View>
+          </StackScreen>
+        </DoublePressBoundary>
       </SafeAreaProvider>
     </Modal>
   );

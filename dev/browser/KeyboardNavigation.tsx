@@ -1,5 +1,6 @@
 import { NavigationContainerRefContext } from '@react-navigation/native';
 import { use, useEffect } from 'react';
+import { DOUBLE_PRESS_TIMEOUT_MS } from '../../src/ui/input';
 
 function focusFirstControl(): void {
   const isReachable = (element: Element) => !element.closest('[inert]');
@@ -7,6 +8,22 @@ function focusFirstControl(): void {
   if (activeElement && activeElement !== document.body && isReachable(activeElement)) return;
   const controls = document.querySelectorAll<HTMLElement>('[tabindex="0"]');
   [...controls].find(isReachable)?.focus({ preventScroll: true });
+}
+
+/** Drops the repeats of an Enter that closed a screen, which would press its opener again. */
+function createEnterFilter(getDepth: () => number): (event: KeyboardEvent) => void {
+  let firstPress = { depth: 0, timeStamp: 0 };
+  return (event) => {
+    if (event.key !== 'Enter') return;
+    const isRepeat =
+      event.repeat || event.timeStamp - firstPress.timeStamp < DOUBLE_PRESS_TIMEOUT_MS;
+    if (isRepeat && getDepth() < firstPress.depth) {
+      event.preventDefault();
+      event.stopPropagation();
+    } else {
+      firstPress = { depth: getDepth(), timeStamp: event.timeStamp };
+    }
+  };
 }
 
 /** Escape closes the top screen or sheet; focus moves into it, and back to its opener afterwards. */
@@ -37,6 +54,7 @@ export function KeyboardNavigation() {
       // Text inputs stop the propagation of key events.
       { signal, capture: true },
     );
+    document.addEventListener('keydown', createEnterFilter(getDepth), { signal, capture: true });
     const unsubscribe = navigation.addListener('state', () => {
       const depth = getDepth();
       if (depth === previousDepth) return;

@@ -7,6 +7,7 @@ import { startPersistence } from '../features/persistence/startPersistence';
 import { i18n } from '../i18n/i18n';
 import type { Services } from '../services/services';
 import { ServicesContext } from '../services/ServicesContext';
+import { DoublePressProvider } from '../ui/DoublePressBoundary';
 import { foregroundChanged } from './audioEvents';
 import { SkinnedRoot, type SkinnedRootProps } from './SkinnedRoot';
 import { createAppStore } from './store';
@@ -33,7 +34,9 @@ export function App({ services, ...rootProps }: AppProps) {
         <I18nextProvider i18n={i18n}>
           <GestureHandlerRootView>
             <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-              <SkinnedRoot {...rootProps} />
+              <DoublePressProvider>
+                <SkinnedRoot {...rootProps} />
+              </DoublePressProvider>
             </SafeAreaProvider>
           </GestureHandlerRootView>
         </I18nextProvider>

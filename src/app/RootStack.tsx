@@ -10,9 +10,9 @@ import { SavedScreen } from '../features/readings/SavedScreen';
 import { TransferReportSheet } from '../features/readings/TransferReportSheet';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
 import { UnitsSheet } from '../features/units/UnitsSheet';
-import { FocusBoundary } from './FocusBoundary';
 import type { RootStackParamList } from './routes';
 import { RunningAudioBar } from './RunningAudioBar';
+import { ScreenBoundary } from './ScreenBoundary';
 import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
@@ -25,10 +25,10 @@ export function RootStack() {
     <Stack.Navigator
       screenOptions={{ headerShown: false }}
       screenLayout={({ route, children }) => (
-        <FocusBoundary>
+        <ScreenBoundary route={route}>
           <StorageNoticeLayout>{children}</StorageNoticeLayout>
           {route.name !== 'Tabs' && <RunningAudioBar />}
-        </FocusBoundary>
+        </ScreenBoundary>
       )}
     >
       <Stack.Screen name="Tabs" component={Tabs} />
@@ -36,7 +36,9 @@ export function RootStack() {
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Group
         screenOptions={SHEET_OPTIONS}
-        screenLayout={({ children }) => <FocusBoundary>{children}</FocusBoundary>}
+        screenLayout={({ route, children }) => (
+          <ScreenBoundary route={route}>{children}</ScreenBoundary>
+        )}
       >
         <Stack.Screen name="PermissionHelp" component={PermissionHelpSheet} />
         <Stack.Screen name="Practice" component={PracticeSheet} />

@@ -1,9 +1,9 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { Button, type ButtonProps } from './Button';
+import { ACTIVATION_KEYS } from './input';
 
 const REPEAT_DELAY_MS = 400;
 const REPEAT_INTERVAL_MS = 100;
-const ACTIVATION_KEYS = [' ', 'Enter'];
 
 interface RepeatButtonProps extends Omit<ButtonProps, 'onPress' | 'isLabelHidden'> {
   onStep: () => void;

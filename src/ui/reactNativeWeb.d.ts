@@ -8,6 +8,7 @@ declare module 'react-native' {
     /** Android implements this one too, without declaring it. */
     onClick?: (event: MouseEvent) => void;
     onKeyDown?: (event: KeyboardEvent) => void;
+    onMouseDown?: (event: MouseEvent) => void;
   }
   interface ViewStyle {
     touchAction?: 'none' | 'manipulation';

@@ -1,7 +1,7 @@
 import type { ViewProps } from 'react-native';
+import { ACTIVATION_KEYS } from '../../ui/input';
 
 const PRIMARY_BUTTON = 0;
-const ACTIVATION_KEYS = [' ', 'Enter'];
 
 /**
  * View props that call `onTap` with the event's own timestamp at each press. Pressable is
