@@ -35,7 +35,7 @@ interface ClickContext<Buffer, Node> {
   close(): Promise<void>;
 }
 
-export interface ClickPlatform<Buffer, Context> {
+interface ClickPlatform<Buffer, Context> {
   createContext(): Context;
   /** Decodes the bundled file at CLICK_SAMPLE_RATE. */
   loadSound(sound: ClickSound): Promise<Buffer>;

@@ -12,8 +12,8 @@ import { Surface } from './Surface';
 
 interface SheetProps {
   title: string;
-  /** Called by the close button and the scrim. Omit it where the user must answer. */
-  onDismiss?: () => void;
+  /** Called by the close button and the scrim. */
+  onDismiss: () => void;
   /** Stays visible while `children` scroll. */
   footer?: ReactNode;
   /** For content that grows or shrinks, which would otherwise move the controls above it. */
@@ -52,14 +52,12 @@ export function Sheet({ title, onDismiss, footer, hasFixedHeight, children, test
             style={[styles.panel, hasFixedHeight && styles.fixedHeight]}
           >
             <Header title={title}>
-              {onDismiss && (
-                <IconButton
-                  testID="sheet-close"
-                  icon={X}
-                  label={t('common.close')}
-                  onPress={onDismiss}
-                />
-              )}
+              <IconButton
+                testID="sheet-close"
+                icon={X}
+                label={t('common.close')}
+                onPress={onDismiss}
+              />
             </Header>
             <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
               {children}

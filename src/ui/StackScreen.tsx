@@ -13,18 +13,11 @@ interface StackScreenProps {
   onBack?: () => void;
   /** `none` inside a dialog, where the screen behind it is the main landmark. */
   role?: 'main' | 'none';
-  headerActions?: ReactNode;
   /** Brings its own scroll view or list. */
   children?: ReactNode;
 }
 
-export function StackScreen({
-  title,
-  onBack,
-  role = 'main',
-  headerActions,
-  children,
-}: StackScreenProps) {
+export function StackScreen({ title, onBack, role = 'main', children }: StackScreenProps) {
   const { t } = useTranslation();
   const backButton = onBack && (
     <IconButton testID="go-back" icon={ArrowLeft} label={t('common.back')} onPress={onBack} />
@@ -33,9 +26,7 @@ export function StackScreen({
     <Surface name="screen" style={styles.fill}>
       <SafeAreaView style={styles.fill}>
         <View role={role} style={styles.column}>
-          <Header title={title} leading={backButton}>
-            {headerActions}
-          </Header>
+          <Header title={title} leading={backButton} />
           {children}
         </View>
       </SafeAreaView>

@@ -8,7 +8,6 @@ import { SettingRow } from './SettingRow';
 
 interface StepperRowProps {
   label: string;
-  description?: string;
   value: number;
   min: number;
   max: number;
@@ -17,18 +16,10 @@ interface StepperRowProps {
   testID: string;
 }
 
-export function StepperRow({
-  label,
-  description,
-  value,
-  min,
-  max,
-  onChange,
-  testID,
-}: StepperRowProps) {
+export function StepperRow({ label, value, min, max, onChange, testID }: StepperRowProps) {
   const { t } = useTranslation();
   return (
-    <SettingRow label={label} description={description}>
+    <SettingRow label={label}>
       <View style={styles.stepper}>
         <RepeatButton
           testID={`${testID}-minus`}

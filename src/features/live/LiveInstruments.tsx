@@ -4,13 +4,14 @@ import type { RootState } from '../../app/rootReducer';
 import { useSkin } from '../../skins/SkinContext';
 import { TempoInstruments } from '../../ui/TempoInstruments';
 import type { TraceData } from '../../ui/traceGeometry';
+import { roundBpm } from '../readings/reading';
 import { selectShownReading } from './liveSelectors';
 import { HISTORY_SECONDS } from './liveState';
 
 /** Changes under 0.1 BPM are invisible, and would keep the needle's spring running. */
 function selectNeedleBpm(state: RootState): number | null {
   const reading = selectShownReading(state);
-  return reading && Number(reading.bpm.toFixed(1));
+  return reading && roundBpm(reading.bpm);
 }
 
 const selectTraceData = createSelector(

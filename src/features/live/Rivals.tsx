@@ -6,17 +6,14 @@ import { useAppDispatch, useAppSelector } from '../../app/hooks';
 import { Button } from '../../ui/Button';
 import { MIN_TARGET_SIZE, spacing } from '../../ui/metrics';
 import { Text } from '../../ui/Text';
+import { formatBpm } from '../readings/reading';
 import { selectShownReading } from './liveSelectors';
 import { rivalChosen } from './liveSlice';
 
 const SLOT_INDICES = [0, 1];
 
-function formatRival(bpm: number): string {
-  return bpm.toFixed(1);
-}
-
 function haveSameLabels(firstRivals: number[] = [], secondRivals: number[] = []): boolean {
-  return shallowEqual(firstRivals.map(formatRival), secondRivals.map(formatRival));
+  return shallowEqual(firstRivals.map(formatBpm), secondRivals.map(formatBpm));
 }
 
 export function Rivals() {
@@ -44,8 +41,8 @@ export function Rivals() {
           <Button
             key={index}
             testID="live-rival"
-            label={formatRival(rival)}
-            aria-label={t('live.useRival', { value: formatRival(rival) })}
+            label={formatBpm(rival)}
+            aria-label={t('live.useRival', { value: formatBpm(rival) })}
             onPressIn={() => setPressedRivals(rivals)}
             onPressOut={() => setPressedRivals(undefined)}
             onPress={() => dispatch(rivalChosen(rival))}

@@ -21,18 +21,16 @@ export function useSetting<Name extends keyof MetronomeSettings>(name: Name) {
   };
 }
 
-interface SettingControlProps<Name> {
-  name: Name;
+export function SettingStepper({ name, testID }: { name: IntegerSettingName; testID: string }) {
+  return <StepperRow {...useSetting(name)} {...SETTING_RANGES[name]} testID={testID} />;
+}
+
+interface SettingSwitchProps {
+  name: Exclude<keyof MetronomeSettings, IntegerSettingName>;
   description?: string;
   testID: string;
 }
 
-export function SettingStepper({ name, ...rowProps }: SettingControlProps<IntegerSettingName>) {
-  return <StepperRow {...useSetting(name)} {...SETTING_RANGES[name]} {...rowProps} />;
-}
-
-type BooleanSettingName = Exclude<keyof MetronomeSettings, IntegerSettingName>;
-
-export function SettingSwitch({ name, ...rowProps }: SettingControlProps<BooleanSettingName>) {
+export function SettingSwitch({ name, ...rowProps }: SettingSwitchProps) {
   return <SwitchRow {...useSetting(name)} {...rowProps} />;
 }

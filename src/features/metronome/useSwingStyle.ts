@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useAppSelector } from '../../app/hooks';
+import { MS_PER_MINUTE } from '../units/tempoUnits';
 import { selectHeardBeat } from './metronomeSlice';
 
 /** The swing continues on the UI thread for this many beats if the JavaScript thread stalls. */
@@ -21,7 +22,7 @@ export function useSwingStyle(swingDegrees: number) {
       phaseBeats.set(withTiming(Math.round(phaseBeats.get()), { duration: RETURN_DURATION_MS }));
       return;
     }
-    const beatMs = 60_000 / beat.bpm;
+    const beatMs = MS_PER_MINUTE / beat.bpm;
     const elapsedMs = Date.now() - beat.timestampMs;
     phaseBeats.set(beat.index + elapsedMs / beatMs);
     phaseBeats.set(

@@ -5,9 +5,7 @@ import type { SkinId } from '../../skins/skins';
 import type { PreferredRangeId } from '../live/preferredRange';
 import { settingsSchema, type Settings } from './settingsSchema';
 
-export type SettingsState = Settings;
-
-const initialState: SettingsState = v.parse(settingsSchema, {});
+const initialState: Settings = v.parse(settingsSchema, {});
 
 export const settingsSlice = createSlice({
   name: 'settings',

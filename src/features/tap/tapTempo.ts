@@ -16,7 +16,7 @@ const RANGE_TOLERANCE = 0.06;
 const MIN_MEDIAN_MS = (MS_PER_MINUTE / MAX_BPM) * (1 - RANGE_TOLERANCE);
 const MAX_MEDIAN_MS = (MS_PER_MINUTE / MIN_BPM) * (1 + RANGE_TOLERANCE);
 
-export type TapEstimate =
+type TapEstimate =
   | { state: 'idle' | 'tooFast' | 'tooSlow'; bpm: null }
   | { state: 'provisional' | 'stable'; bpm: number };
 
