@@ -1,6 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect, test, type Page } from '@playwright/test';
 import { readFileSync } from 'node:fs';
+import { DOUBLE_PRESS_TIMEOUT_MS } from '../../src/ui/input';
 import { createReading, createReadings, formatReadingsFile } from '../readings/createReadings';
 import { dragWithFinger, dragWithMouse } from './input';
 import { enterTempo, importFile, saveWithLabel, writeStoredFiles } from './readings';
@@ -38,6 +39,7 @@ test.describe('Save', () => {
       await expect(page.getByTestId('label-input')).toBeFocused();
       await page.keyboard.type(`${label}\n`);
       await expect(page.getByTestId('tap-save')).toBeFocused();
+      await page.waitForTimeout(DOUBLE_PRESS_TIMEOUT_MS);
     }
     await page.getByTestId('open-saved').click();
     await expect(page.getByTestId('reading-row')).toHaveText([/Side B/, /Side A/]);
