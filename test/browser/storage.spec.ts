@@ -22,6 +22,25 @@ test("two tabs keep and show each other's readings", async ({ page, context }) =
   }
 });
 
+test('a save in one tab keeps the unsaved reading of a closed tab', async ({ page, context }) => {
+  const closingPage = await context.newPage();
+  for (const tab of [page, closingPage]) {
+    await tab.goto('/');
+    await enterTempo(tab, 120);
+  }
+  // Its saves never begin, as when the tab closes first.
+  await closingPage.evaluate(() => {
+    navigator.locks.request = () => new Promise<never>(() => undefined);
+  });
+  await saveWithLabel(closingPage, 'tap', 'Closed tab');
+  await closingPage.close();
+  await saveWithLabel(page, 'tap', 'Open tab');
+  await waitForStoredText(page, 'readings.json', 'Open tab');
+  await page.reload();
+  await page.getByTestId('open-saved').click();
+  await expect(page.getByTestId('reading-row')).toHaveText([/Open tab/, /Closed tab/]);
+});
+
 test('a damaged file is kept and the previous one loads, with a notice', async ({ page }) => {
   const damagedText = '{"version":1,"readi';
   await writeStoredFiles(page, {
