@@ -5,10 +5,11 @@ import { getCenter } from './input';
 import { enterTempo, writeStoredFiles } from './readings';
 
 test.use({ hasTouch: true });
-test.beforeEach(({ page }) => page.clock.install());
 
 /** The page's timers stand still between the taps, however busy the machine is. */
 async function tapTwice(page: Page, { x, y }: { x: number; y: number }, intervalMs = 200) {
+  // Not earlier: the fake clock replaces the event timestamps that enterTempo sets.
+  await page.clock.install();
   await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 60_000);
   await page.touchscreen.tap(x, y);
   await page.clock.runFor(intervalMs);
