@@ -6,11 +6,12 @@ import type { FileTransfer, PickedFile } from '../../src/services/fileTransfer';
 const DOWNLOAD_URL_LIFETIME_MS = 60_000;
 
 async function downloadCsv(fileName: string, text: string): Promise<void> {
+  const url = URL.createObjectURL(new Blob([text], { type: 'text/csv;charset=utf-8' }));
   const link = document.createElement('a');
-  link.href = URL.createObjectURL(new Blob([text], { type: 'text/csv;charset=utf-8' }));
+  link.href = url;
   link.download = fileName;
   link.click();
-  setTimeout(() => URL.revokeObjectURL(link.href), DOWNLOAD_URL_LIFETIME_MS);
+  setTimeout(() => URL.revokeObjectURL(url), DOWNLOAD_URL_LIFETIME_MS);
 }
 
 async function pickCsv(): Promise<PickedFile | null> {
