@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import { once } from 'node:events';
 import { cpSync } from 'node:fs';
 import { createServer, type Server } from 'node:http';
+import type { AddressInfo } from 'node:net';
 import { join } from 'node:path';
 import sirv from 'sirv';
 import { test as base } from './microphone';
@@ -21,13 +22,14 @@ export const test = base.extend<{ deployment: Deployment }>({
     const serverRoot = testInfo.outputPath('site');
     const directory = join(serverRoot, SUBDIRECTORY);
     cpSync('dist', directory, { recursive: true });
-    const port = Number(new URL(baseURL!).port) + 1;
+    const { hostname } = new URL(baseURL!);
     // `dev` reads the disk at each request, and keeps the HTTP cache from hiding a missing file.
-    const server = createServer(sirv(serverRoot, { dev: true })).listen(port, '127.0.0.1');
+    const server = createServer(sirv(serverRoot, { dev: true })).listen(0, hostname);
     await once(server, 'listening');
+    const { port } = server.address() as AddressInfo;
     const stopServer = () => server.close().closeAllConnections();
     await provide({
-      url: `http://127.0.0.1:${port}/${SUBDIRECTORY}/`,
+      url: `http://${hostname}:${port}/${SUBDIRECTORY}/`,
       directory,
       server,
       stopServer,
