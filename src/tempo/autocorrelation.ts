@@ -122,12 +122,13 @@ export function createAutocorrelator(channelCount: number): Autocorrelator {
     return {
       read() {
         const { channels } = correlogram;
-        subtractScaled(sums, excluded, getDecay(currentStep - firstStep), channels);
+        const decay = getDecay(currentStep - firstStep);
+        subtractScaled(sums, excluded, decay, channels);
         for (let offset = 0; offset < channels.length; offset += LAG_COUNT) {
           channels.fill(0, offset + excludedLagCount, offset + LAG_COUNT);
         }
         correlogram.seconds = (currentStep - firstStep) / STEPS_PER_SECOND;
-        normalizeCorrelogram(correlogram);
+        normalizeCorrelogram(correlogram, (BATCH_STEPS * (1 - decay)) / (1 - BATCH_DECAY));
         return correlogram;
       },
       truncate(seconds) {

@@ -10,15 +10,15 @@ const POLE = 1 - (2 * Math.PI * HIGH_PASS_HZ) / ANALYSIS_RATE;
  * any recursive filter sees them, and returns the mean square of the result.
  */
 export function createConditioner(): (samples: Float32Array) => number {
-  let lastInput = 0;
-  let lastOutput = 0;
+  // The last input and output. A typed array keeps them unboxed.
+  const state = new Float64Array(2);
 
   return (samples) => {
     const length = samples.length;
     const limit = MAX_AMPLITUDE;
     const pole = POLE;
-    let previous = lastInput;
-    let output = lastOutput;
+    let previous = state[0];
+    let output = state[1];
     let energy = 0;
     for (let index = 0; index < length; index++) {
       const sample = samples[index];
@@ -28,8 +28,8 @@ export function createConditioner(): (samples: Float32Array) => number {
       samples[index] = output;
       energy += output * output;
     }
-    lastInput = previous;
-    lastOutput = output;
+    state[0] = previous;
+    state[1] = output;
     return energy / length;
   };
 }

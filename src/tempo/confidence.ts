@@ -2,7 +2,7 @@ const SMOOTHING = 0.3;
 const MAX_LOG_ODDS = 7;
 const INITIAL_LOG_ODDS = -1.5;
 /** The score is surer than it should be on sound that it was not fitted on. */
-const CALIBRATION_OFFSET = -0.5;
+const CALIBRATION_OFFSET = -0.3;
 
 /**
  * Returns a function that smooths one probability per hop. It works on log-odds, so a clear beat

@@ -7,6 +7,8 @@ const GROUP_SIZE = MEL_BAND_COUNT / ONSET_BAND_COUNT;
 const REFERENCE_COEFFICIENT = getSmoothingCoefficient(3);
 const RECENT_COEFFICIENT = getSmoothingCoefficient(0.03);
 const LEVEL_FLOOR = 1e-6;
+/** A band this far below the mean holds only leakage, whose ripple would read as a beat. */
+const RELATIVE_FLOOR = 0.02;
 
 /**
  * Returns a function from one step of mel magnitudes to ONSET_BAND_COUNT onset strengths, in a
@@ -18,26 +20,31 @@ export function createOnsetDetector(): (magnitudes: Float32Array) => Float32Arra
   const recents = new Float64Array(MEL_BAND_COUNT);
   const onsets = new Float32Array(ONSET_BAND_COUNT);
   let stepCount = 0;
+  let meanReference = 0;
 
   return (magnitudes) => {
     stepCount++;
     // A window that is still filling would read as an onset.
     if (stepCount <= WINDOW_STEPS) recents.set(magnitudes);
     const referenceCoefficient = Math.max(REFERENCE_COEFFICIENT, 1 / stepCount);
+    const floor = LEVEL_FLOOR + RELATIVE_FLOOR * meanReference;
     const groupCount = onsets.length;
+    let referenceTotal = 0;
     for (let group = 0, band = 0; group < groupCount; group++) {
       let growth = 1;
       for (const end = band + GROUP_SIZE; band < end; band++) {
         const magnitude = magnitudes[band];
         const recent = recents[band];
         let reference = references[band];
-        reference += referenceCoefficient * (magnitude + LEVEL_FLOOR - reference);
+        reference += referenceCoefficient * (magnitude + floor - reference);
         references[band] = reference;
+        referenceTotal += reference;
         recents[band] = recent + RECENT_COEFFICIENT * (magnitude - recent);
         if (magnitude > recent) growth *= (reference + 2 * magnitude) / (reference + 2 * recent);
       }
       onsets[group] = Math.log(growth);
     }
+    meanReference = referenceTotal / magnitudes.length;
     return onsets;
   };
 }

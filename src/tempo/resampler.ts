@@ -4,7 +4,7 @@ import { createBlockCollector, type SampleSink } from './blockCollector';
 import { ANALYSIS_RATE, STEP_LENGTH } from './timeBase';
 
 const MIN_SAMPLE_RATE = 8_000;
-const MAX_SAMPLE_RATE = 384_000;
+const MAX_SAMPLE_RATE = 192_000;
 const PHASE_COUNT = 64;
 const TAP_COUNT = 6;
 /** The interpolator's cutoff, as a fraction of the lower of its two rates. */

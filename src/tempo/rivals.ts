@@ -1,36 +1,45 @@
+import { greatest } from 'd3-array';
+
 import { sumProbabilities, type ScoredTempo } from './score';
 import { clampBpm } from './tempoRange';
 import { isSameTempo } from './tempoRelations';
 
 const OCTAVE_RATIOS = [2, 1 / 2];
-const RATIOS = [...OCTAVE_RATIOS, 2 / 3, 3 / 2, 3 / 4, 4 / 3, 3, 1 / 3];
-/** A ratio displaces a current rival only when it is this much more probable. */
-const INCUMBENT_FACTOR = 3;
-const INCUMBENT_MARGIN = 0.01;
+const METRICAL_RATIOS = [...OCTAVE_RATIOS, 2 / 3, 3 / 2, 3 / 4, 4 / 3, 3, 1 / 3];
+/** Another tempo displaces a current rival only when it is clearly more probable. */
+const INCUMBENT_FACTOR = 2;
+const INCUMBENT_MARGIN = 0.005;
+
+function listMultiples(bpm: number, ratios: number[]): number[] {
+  return ratios.map((ratio) => ratio * bpm).filter((multiple) => multiple === clampBpm(multiple));
+}
 
 /**
- * Returns the ratios to `bpm` of its two most probable metrical relatives in the tempo range, best
- * first. One is always 2 or 1/2. `currentRatios` keep their order unless clearly outranked.
+ * Returns the two most probable alternatives to `bpm`, best first; one is its half or its double.
+ * A metrical relative is an exact multiple of `bpm`, and any other tempo goes through `refine`.
  */
-export function selectRivalRatios(
+export function selectRivals(
   scores: ScoredTempo[],
   bpm: number,
-  currentRatios: number[],
+  currentRivals: number[],
+  refine: (bpm: number) => number,
 ): number[] {
-  const ranked = RATIOS.filter((ratio) => clampBpm(ratio * bpm) === ratio * bpm)
-    .map((ratio) => {
-      const probability = sumProbabilities(scores, ratio * bpm, isSameTempo);
-      const rank = currentRatios.indexOf(ratio);
-      const advantage = INCUMBENT_FACTOR ** (currentRatios.length - rank);
-      return {
-        ratio,
-        merit: rank < 0 ? probability : advantage * (probability + INCUMBENT_MARGIN),
-      };
-    })
-    // The second key is there because the sort of Hermes is not stable.
-    .sort((a, b) => b.merit - a.merit || RATIOS.indexOf(a.ratio) - RATIOS.indexOf(b.ratio))
-    .map(({ ratio }) => ratio);
-  const octave = ranked.find((ratio) => OCTAVE_RATIOS.includes(ratio));
-  const other = ranked.find((ratio) => ratio !== octave);
-  return ranked.filter((ratio) => ratio === octave || ratio === other);
+  function selectBest(tempos: number[], incumbents: number[]): number {
+    const getMerit = (tempo: number) => {
+      const probability = sumProbabilities(scores, tempo, isSameTempo);
+      const isIncumbent = incumbents.some((incumbent) => isSameTempo(incumbent, tempo));
+      return isIncumbent ? INCUMBENT_FACTOR * probability + INCUMBENT_MARGIN : probability;
+    };
+    return greatest(tempos, getMerit) ?? tempos[0];
+  }
+
+  const relatives = listMultiples(bpm, METRICAL_RATIOS);
+  const family = [bpm, ...relatives];
+  const unrelated = scores.find((score) => !family.some((tempo) => isSameTempo(score.bpm, tempo)));
+  const octave = selectBest(listMultiples(bpm, OCTAVE_RATIOS), currentRivals);
+  const others = relatives.filter((tempo) => tempo !== octave).concat(unrelated?.bpm ?? []);
+  const other = selectBest(others, currentRivals);
+
+  const rivals = [octave, other === unrelated?.bpm ? clampBpm(refine(other)) : other];
+  return selectBest(rivals, currentRivals.slice(0, 1)) === octave ? rivals : rivals.reverse();
 }

@@ -56,3 +56,8 @@ export function sumProbabilities(
     0,
   );
 }
+
+/** Returns the probability that there is a beat at any tempo. */
+export function getBeatProbability(scores: ScoredTempo[]): number {
+  return sum(scores, ({ probability }) => probability);
+}

@@ -1,11 +1,11 @@
-import { isConfident } from './tempoEstimate';
+import { isConfident, type RatedTempo } from './tempoEstimate';
 import { isSamePulse } from './tempoRelations';
 
 export interface SongCounter {
   /** Notes that the evidence was discarded: what follows may be other music. */
   markBoundary(): void;
   /** Takes the reading of one hop and returns the index of its song. */
-  update(reading: { bpm: number; confidence: number } | null): number;
+  update(reading: RatedTempo | null): number;
 }
 
 /** Counts a new song when the pulse after a boundary differs, so a pause does not count. */

@@ -12,7 +12,7 @@ import { BATCH_STEPS, HOP_SECONDS } from './timeBase';
 import { createTracker, type TrackedTempo } from './tracker';
 
 const BUFFERING_SECONDS = 3;
-const RECENT_SECONDS = 3.75;
+const RECENT_SECONDS = 4;
 
 type Analysis = Omit<TempoEstimate, 'timeSeconds'>;
 
@@ -53,7 +53,7 @@ export function createTempoAnalyzer(weights: Weights): TempoAnalyzer {
     const song = songSpan.read();
     const recent = recentSpan.read();
     const tempo = track(score(song), recent);
-    if (!detectChange(song, recent, tempo.bpm)) return tempo;
+    if (!detectChange(song, recent, tempo)) return tempo;
 
     restart(RECENT_SECONDS);
     return track(score(recent), recent);

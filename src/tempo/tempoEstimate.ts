@@ -14,6 +14,11 @@ export interface TempoEstimate {
   songIndex: number;
 }
 
+export interface RatedTempo {
+  bpm: number;
+  confidence: number;
+}
+
 const MIN_CONFIDENCE = 0.5;
 
 /** A confident reading shows its decimal, and ends the quiet status. */

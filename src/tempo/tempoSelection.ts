@@ -1,32 +1,42 @@
+import { greatest } from 'd3-array';
+
 import { sumProbabilities, type ScoredTempo } from './score';
-import { isSameTempo } from './tempoRelations';
+import { isSamePulse, isSameTempo } from './tempoRelations';
 
-const INITIAL_HOLD_RATIO = 0.8;
-const FINAL_HOLD_RATIO = 0.03;
-const SETTLING_START_SECONDS = 4;
-const SETTLING_SECONDS = 4;
+const FINALIST_COUNT = 4;
+const YOUNG_HOLD_RATIO = 0.8;
+const SETTLED_HOLD_RATIO = 0.04;
+/** A less probable tempo cannot displace a settled reading, so a faint beat does not wander. */
+const SETTLED_MIN_PROBABILITY = 0.45;
+const SETTLING_START_SECONDS = 6.25;
+const SETTLING_SECONDS = 1;
 
-/** Falls as evidence accumulates, so that an early mistake is corrected and a reading settles. */
-function getHoldRatio(secondsShown: number): number {
+/**
+ * Returns the probability that a reading needs to stay against `bestProbability`. It falls with
+ * time, so that an early mistake is corrected at once and a reading then settles.
+ */
+function getHoldThreshold(bestProbability: number, secondsShown: number): number {
   const progress = (secondsShown - SETTLING_START_SECONDS) / SETTLING_SECONDS;
-  const exponent = Math.min(1, Math.max(0, progress));
-  return INITIAL_HOLD_RATIO * (FINAL_HOLD_RATIO / INITIAL_HOLD_RATIO) ** exponent;
+  const young = YOUNG_HOLD_RATIO * bestProbability;
+  const settled = SETTLED_HOLD_RATIO * (bestProbability - SETTLED_MIN_PROBABILITY);
+  return young + Math.min(1, Math.max(0, progress)) * (settled - young);
 }
 
 /**
- * Returns the most probable tempo of `scores`, unless the candidate at `previousBpm` has a large
- * enough fraction of that probability: the octave rule, applied to every candidate.
+ * Returns the tempo of `scores` that is most likely to be right or at least on the pulse, unless
+ * `previousBpm` has a large enough fraction of its probability: the octave rule, for any ratio.
  */
 export function selectTempo(
   scores: ScoredTempo[],
   previousBpm: number | null,
   secondsShown: number,
 ): number {
-  const [best] = scores;
+  const getMerit = ({ bpm, probability }: ScoredTempo) =>
+    probability + sumProbabilities(scores, bpm, isSamePulse);
+  const best = greatest(scores.slice(0, FINALIST_COUNT), getMerit) ?? scores[0];
   if (previousBpm === null) return best.bpm;
-  const held = scores.find(({ bpm }) => isSameTempo(bpm, previousBpm));
-  const threshold = getHoldRatio(secondsShown) * best.probability;
-  return held && sumProbabilities(scores, previousBpm, isSameTempo) >= threshold
-    ? held.bpm
-    : best.bpm;
+
+  const heldProbability = sumProbabilities(scores, previousBpm, isSameTempo);
+  if (heldProbability < getHoldThreshold(best.probability, secondsShown)) return best.bpm;
+  return scores.find(({ bpm }) => isSameTempo(bpm, previousBpm))?.bpm ?? previousBpm;
 }

@@ -3,40 +3,56 @@ import { createConfidenceSmoother } from './confidence';
 import type { Correlogram } from './correlogram';
 import { createDriftFollower } from './driftFollower';
 import { createMedianFilter } from './medianFilter';
-import { selectRivalRatios } from './rivals';
-import { sumProbabilities, type ScoredTempo } from './score';
+import { refineTempo } from './refinement';
+import { selectRivals } from './rivals';
+import { getBeatProbability, sumProbabilities, type ScoredTempo } from './score';
+import type { RatedTempo } from './tempoEstimate';
 import { clampBpm } from './tempoRange';
-import { isSamePulse } from './tempoRelations';
+import { isSamePulse, isSameTempo } from './tempoRelations';
 import { selectTempo } from './tempoSelection';
 import { HOP_SECONDS } from './timeBase';
 
-const SHOW_CONFIDENCE = 0.18;
-const HIDE_CONFIDENCE = 0.08;
+// The probabilities of any beat at which a reading appears and disappears.
+const SHOW_PROBABILITY = 0.2;
+const HIDE_PROBABILITY = 0.14;
+/** A tempo with less than this fraction of the new one's probability leaves the median at once. */
+const REFUTED_RATIO = 0.5;
 
-export interface TrackedTempo {
-  bpm: number;
-  confidence: number;
+export interface TrackedTempo extends RatedTempo {
   rivals: number[];
-  /** False while the confidence is too low for `bpm` to be shown. */
+  /** False while a beat is too improbable for `bpm` to be shown. */
   hasBeat: boolean;
+}
+
+function isRefuted(scores: ScoredTempo[], previousBpm: number, bpm: number): boolean {
+  const getProbability = (tempo: number) => sumProbabilities(scores, tempo, isSameTempo);
+  return getProbability(previousBpm) < REFUTED_RATIO * getProbability(bpm);
 }
 
 /** Returns a function that follows the tempo of one piece of music from hop to hop. */
 export function createTracker(refinementSpan: Span) {
   const followDrift = createDriftFollower(refinementSpan);
-  const filterMedian = createMedianFilter();
+  const refineRival = (bpm: number) => refineTempo(refinementSpan.read(), bpm).bpm;
   const smoothConfidence = createConfidenceSmoother();
-  let selectedBpm: number | null = null;
-  let rivalRatios: number[] = [];
+  const smoothBeatProbability = createConfidenceSmoother();
+  let filterMedian = createMedianFilter();
+  let previousBpm: number | null = null;
+  let rivals: number[] = [];
   let secondsShown = 0;
 
   return (scores: ScoredTempo[], recent: Correlogram): TrackedTempo => {
-    selectedBpm = selectTempo(scores, selectedBpm, secondsShown);
+    const selectedBpm = selectTempo(scores, previousBpm, secondsShown);
+    if (previousBpm !== null && isRefuted(scores, previousBpm, selectedBpm)) {
+      filterMedian = createMedianFilter();
+    }
+    previousBpm = selectedBpm;
     const bpm = clampBpm(filterMedian(followDrift(selectedBpm, recent)));
+    rivals = selectRivals(scores, bpm, rivals, refineRival);
+
     const confidence = smoothConfidence(sumProbabilities(scores, selectedBpm, isSamePulse));
-    const hasBeat = confidence >= (secondsShown > 0 ? HIDE_CONFIDENCE : SHOW_CONFIDENCE);
+    const beatProbability = smoothBeatProbability(getBeatProbability(scores));
+    const hasBeat = beatProbability >= (secondsShown > 0 ? HIDE_PROBABILITY : SHOW_PROBABILITY);
     secondsShown = hasBeat ? secondsShown + HOP_SECONDS : 0;
-    rivalRatios = selectRivalRatios(scores, bpm, rivalRatios);
-    return { bpm, confidence, rivals: rivalRatios.map((ratio) => ratio * bpm), hasBeat };
+    return { bpm, confidence, rivals, hasBeat };
   };
 }

@@ -1,10 +1,9 @@
 import { applyGain, measurePeak, mixSignals } from '../../test/sound/signal';
+import { generateSine } from '../../test/sound/sine';
 import { changeSpeed, resample } from './resample';
 
-function generateSine(frequencyHz: number, sampleRate: number, length = sampleRate / 10) {
-  return Float32Array.from({ length }, (_, index) =>
-    Math.sin((2 * Math.PI * frequencyHz * index) / sampleRate),
-  );
+function generateTone(frequencyHz: number, sampleRate: number, length = sampleRate / 10) {
+  return generateSine(frequencyHz, { durationSeconds: length / sampleRate, sampleRate });
 }
 
 /** Leaves out both ends, where the kernel reaches beyond the signal. */
@@ -16,20 +15,20 @@ test.each([
   [48_000, 11_000],
   [22_050, 44_100],
 ])('keeps the frequency, phase and level of a tone from %i to %i Hz', (fromRate, toRate) => {
-  const resampled = resample(generateSine(1_000, fromRate), fromRate, toRate);
+  const resampled = resample(generateTone(1_000, fromRate), fromRate, toRate);
 
-  expect(measureError(resampled, generateSine(1_000, toRate))).toBeLessThan(0.01);
+  expect(measureError(resampled, generateTone(1_000, toRate))).toBeLessThan(0.01);
 });
 
 test('removes a tone above the new Nyquist frequency', () => {
-  const resampled = resample(generateSine(8_000, 48_000), 48_000, 11_025);
+  const resampled = resample(generateTone(8_000, 48_000), 48_000, 11_025);
 
   expect(measureError(resampled, new Float32Array())).toBeLessThan(0.01);
 });
 
 test('changeSpeed shortens the signal and raises its pitch', () => {
-  const faster = changeSpeed(generateSine(400, 8_000, 1_000), 1.25);
+  const faster = changeSpeed(generateTone(400, 8_000, 1_000), 1.25);
 
   expect(faster).toHaveLength(800);
-  expect(measureError(faster, generateSine(500, 8_000, 800))).toBeLessThan(0.01);
+  expect(measureError(faster, generateTone(500, 8_000, 800))).toBeLessThan(0.01);
 });

@@ -6,7 +6,8 @@ import { Command, InvalidArgumentError } from 'commander';
 import { formatAccuracy } from '../bench/report';
 import { resolveArgumentPath, runCommand } from '../commandLine';
 import { buildDataset } from './examples/dataset';
-import { readSources, selectSplit } from './sources';
+import { readSources } from './sources';
+import { selectSplit } from './split';
 import { trainWeights, type TrainingOptions } from './training/trainer';
 import { validateWeights } from './validation/validation';
 

@@ -20,37 +20,37 @@ function describeSets({ music, noBeat, acoustics }: Sources) {
   return [
     {
       label: 'Music',
-      share: 0.67,
+      share: 0.63,
       workerPath: require.resolve('./musicWorker'),
-      tasks: music.map((clip) => ({ clip, exampleCount: 4 })),
+      tasks: music.map((clip) => ({ clip, exampleCount: 8 })),
     },
     {
       label: 'Grooves',
       share: 0.13,
       workerPath: require.resolve('./grooveWorker'),
-      tasks: repeatTask(30),
+      tasks: repeatTask(60),
     },
     {
       label: 'Metronomes',
-      share: 0.04,
+      share: 0.06,
       workerPath: require.resolve('./metronomeWorker'),
-      tasks: repeatTask(20),
+      tasks: repeatTask(70),
     },
     {
       label: 'Recordings without a beat',
-      share: 0.13,
+      share: 0.14,
       workerPath: require.resolve('./noBeatWorker'),
       tasks: sounds.map((clip, index) => ({
         clip,
         secondClip: sounds[sounds.length - 1 - index],
-        exampleCount: 8,
+        exampleCount: 20,
       })),
     },
     {
       label: 'Synthetic sound without a beat',
-      share: 0.03,
+      share: 0.04,
       workerPath: require.resolve('./irregularWorker'),
-      tasks: repeatTask(10),
+      tasks: repeatTask(40),
     },
   ];
 }

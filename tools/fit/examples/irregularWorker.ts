@@ -1,7 +1,8 @@
 import { ANALYSIS_RATE } from '../../../src/tempo/timeBase';
 import { generateNoise } from '../../../test/sound/noise';
 import type { Random } from '../../../test/sound/random';
-import { generateSilence, mixInto, mixSignals } from '../../../test/sound/signal';
+import { generateSilence, mixInto, mixSignals, setLevel } from '../../../test/sound/signal';
+import { generateSine } from '../../../test/sound/sine';
 import type { Example } from './example';
 import { renderHit } from './hits';
 import { drawSeed, renderExamples, SYNTHETIC_SIGNAL, type RenderTask } from './rendering';
@@ -30,22 +31,21 @@ function generateSteadyNoise(random: Random): Float32Array {
 
 /** A steady tone beats against the step rate, which leaves a faint but periodic ripple. */
 function generateHum(random: Random): Float32Array {
-  const angleStep = (2 * Math.PI * 45 * 2 ** random.uniform(0, 6)) / ANALYSIS_RATE;
-  const amplitude = 10 ** random.uniform(-2.5, -0.5);
-  const overtoneGain = random.chance(0.5) ? random.uniform(0, 1) : 0;
-  return generateSilence(SYNTHETIC_SIGNAL).map(
-    (_, index) =>
-      amplitude * (Math.sin(angleStep * index) + overtoneGain * Math.sin(2 * angleStep * index)),
-  );
+  const frequencyHz = 45 * 2 ** random.uniform(0, 6);
+  const hum = generateSine(frequencyHz, SYNTHETIC_SIGNAL);
+  if (random.chance(0.5)) {
+    mixInto(hum, generateSine(2 * frequencyHz, SYNTHETIC_SIGNAL), 0, random.uniform(0, 1));
+  }
+  return setLevel(hum, random.uniform(-55, -15));
 }
 
 /** Synthetic sound without a beat: any mix of randomly timed hits, noise and hum, or silence. */
 export default function renderIrregularSounds(task: RenderTask): Promise<Example[]> {
   return renderExamples(task, DRY_PROBABILITY, (random) => {
     const layers = [generateSilence(SYNTHETIC_SIGNAL)];
-    if (random.chance(0.65)) layers.push(generateRandomHits(random));
-    if (random.chance(0.5)) layers.push(generateSteadyNoise(random));
-    if (random.chance(0.5)) layers.push(generateHum(random));
+    if (random.chance(0.55)) layers.push(generateRandomHits(random));
+    if (random.chance(0.4)) layers.push(generateSteadyNoise(random));
+    if (random.chance(0.6)) layers.push(generateHum(random));
     return { samples: mixSignals(...layers), bpm: null };
   });
 }

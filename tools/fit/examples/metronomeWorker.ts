@@ -16,7 +16,7 @@ export default function renderMetronomes(task: RenderTask): Promise<Example[]> {
     const click = renderHit(random);
     const accent = random.chance(0.15) ? renderHit(random) : click;
     const accentGain = random.chance(0.2) ? random.uniform(1, 2) : 1;
-    const offBeatGain = bpm < 140 && random.chance(0.25) ? random.uniform(0.05, 0.4) : 0;
+    const offBeatGain = bpm < 140 && random.chance(0.35) ? random.uniform(0.05, 0.4) : 0;
 
     const samples = generateSilence(SYNTHETIC_SIGNAL);
     const firstOffset = random.chance(0.3) ? 0 : random.uniform(0, beatLength);

@@ -2,15 +2,16 @@ import { bisectRight, cumsum, range } from 'd3-array';
 
 import { MAX_WINDOW_SECONDS } from '../../../src/tempo/candidateFeatures';
 import { FEATURE_COUNT } from '../../../src/tempo/featureExtractor';
+import { LAYER_SHAPES } from '../../../src/tempo/network';
 import { STEPS_PER_SECOND } from '../../../src/tempo/timeBase';
 import type { Random } from '../../../test/sound/random';
 import type { ExampleSet } from '../examples/dataset';
 import type { Example } from '../examples/example';
+import { drawExcerpt } from './excerpt';
 
-const EXCERPT_SECONDS = [6, 7, 8, 9, 10, 10, 12, MAX_WINDOW_SECONDS];
+const EXCERPT_SECONDS = [6, 6, 7, 8, 9, 10, 11, MAX_WINDOW_SECONDS];
 const SHORT_WINDOW_SECONDS = [2.8, 6] as const;
-/** The running means are still settling at the start of an example, as they are after Start. */
-const FROM_START_PROBABILITY = 0.1;
+const DROPOUT_RATE = 0.1;
 
 /** A range of steps of one excerpt, whose tempo is to be found. */
 export interface Window {
@@ -25,11 +26,22 @@ export interface Batch {
   /** Indexed by step, then excerpt, then feature. */
   features: Float32Array;
   windows: Window[];
+  /** Per window, a gain for each output of the score's first layer. */
+  dropoutGains: Float32Array;
 }
 
-function drawExample(dataset: ExampleSet[], quantile: number, random: Random): Example {
-  const bounds = cumsum(dataset, ({ share }) => share);
-  return random.pick(dataset[bisectRight(bounds, quantile, 0, dataset.length - 1)].examples);
+function interleaveExcerpts(excerpts: Example[]): Float32Array {
+  const featureCount = FEATURE_COUNT;
+  const excerptCount = excerpts.length;
+  const output = new Float32Array(excerptCount * excerpts[0].features.length);
+  excerpts.forEach(({ features }, excerptIndex) => {
+    for (let row = 0; row < features.length; row += featureCount) {
+      const offset = row * excerptCount + excerptIndex * featureCount;
+      for (let index = 0; index < featureCount; index++)
+        output[offset + index] = features[row + index];
+    }
+  });
+  return output;
 }
 
 /** Draws excerpts of one length. Each is scored whole and on a short window inside it. */
@@ -39,34 +51,25 @@ export function drawBatch(
   iteration: number,
   random: Random,
 ): Batch {
-  const featureCount = FEATURE_COUNT;
   const seconds = EXCERPT_SECONDS[iteration % EXCERPT_SECONDS.length];
   const stepCount = Math.round(seconds * STEPS_PER_SECOND);
-  const features = new Float32Array(stepCount * excerptCount * featureCount);
+  const shareBounds = cumsum(dataset.slice(0, -1), ({ share }) => share);
+  const excerpts = range(excerptCount).map((index) => {
+    // Stratified, so that every batch has nearly the same mix of sets.
+    const setIndex = bisectRight(shareBounds, random.uniform(index, index + 1) / excerptCount);
+    return drawExcerpt(dataset[setIndex].examples, stepCount, random);
+  });
 
-  const windows = range(excerptCount).flatMap((excerptIndex) => {
-    const quantile = (excerptIndex + random.uniform(0, 1)) / excerptCount;
-    const { features: source, bpm } = drawExample(dataset, quantile, random);
-    const sourceSteps = source.length / featureCount;
-    const excerptSteps = Math.min(stepCount, sourceSteps);
-    const startStep = random.chance(FROM_START_PROBABILITY)
-      ? 0
-      : random.integer(0, sourceSteps - excerptSteps + 1);
-    for (let step = 0; step < excerptSteps; step++) {
-      const sourceOffset = (startStep + step) * featureCount;
-      const offset = (step * excerptCount + excerptIndex) * featureCount;
-      for (let index = 0; index < featureCount; index++) {
-        features[offset + index] = source[sourceOffset + index];
-      }
-    }
-
-    const shortSeconds = random.uniform(...SHORT_WINDOW_SECONDS);
-    const shortSteps = Math.min(excerptSteps, Math.round(shortSeconds * STEPS_PER_SECOND));
-    const firstStep = random.integer(0, excerptSteps - shortSteps + 1);
+  const windows = excerpts.flatMap(({ bpm }, excerptIndex) => {
+    const shortSteps = Math.round(random.uniform(...SHORT_WINDOW_SECONDS) * STEPS_PER_SECOND);
+    const firstStep = random.integer(0, stepCount - shortSteps + 1);
     return [
-      { excerptIndex, bpm, firstStep: 0, stepCount: excerptSteps },
+      { excerptIndex, bpm, firstStep: 0, stepCount },
       { excerptIndex, bpm, firstStep, stepCount: shortSteps },
     ];
   });
-  return { excerptCount, features, windows };
+  const dropoutGains = new Float32Array(windows.length * LAYER_SHAPES.score[0].outputCount).map(
+    () => (random.chance(DROPOUT_RATE) ? 0 : 1 / (1 - DROPOUT_RATE)),
+  );
+  return { excerptCount, features: interleaveExcerpts(excerpts), windows, dropoutGains };
 }

@@ -42,6 +42,20 @@ function filterChannels(parameters: tf.Tensor[], { features, excerptCount }: Bat
   );
 }
 
+function scoreCandidates(parameters: tf.Tensor[], input: tf.Tensor, batch: Batch): tf.Tensor {
+  const [firstShape, ...laterShapes] = LAYER_SHAPES.score;
+  const width = firstShape.outputCount;
+  const hidden = tf.mul(
+    tf.reshape(applyLayer(firstShape, parameters[0], input), [-1, CANDIDATE_COUNT, width]),
+    tf.reshape(batch.dropoutGains, [-1, 1, width]),
+  );
+  const outputs = laterShapes.reduce(
+    (rows, shape, index) => applyLayer(shape, parameters[index + 1], rows),
+    tf.reshape(hidden, [-1, width]),
+  );
+  return tf.reshape(tf.sum(outputs, 1), [-1, CANDIDATE_COUNT]);
+}
+
 /** The differentiable, batched equivalent of the detector from its features to its logits. */
 export function predictTempos(parameters: PerLayer<tf.Tensor>, batch: Batch): Prediction {
   let candidates: Candidate[][] = [];
@@ -62,9 +76,5 @@ export function predictTempos(parameters: PerLayer<tf.Tensor>, batch: Batch): Pr
       },
     };
   });
-  const outputs = LAYER_SHAPES.score.reduce(
-    (input, shape, index) => applyLayer(shape, parameters.score[index], input),
-    scoreInputs,
-  );
-  return { candidates, logits: tf.reshape(tf.sum(outputs, 1), [-1, CANDIDATE_COUNT]) };
+  return { candidates, logits: scoreCandidates(parameters.score, scoreInputs, batch) };
 }

@@ -4,7 +4,7 @@ import { readValues } from './operation';
 import { convertToTensors, type Parameters } from './parameters';
 
 const MOMENTUM = 0.9;
-const WEIGHT_DECAY = 0.05;
+const WEIGHT_DECAY = 0.15;
 /** Gives an update the root mean square that Adam's typically has. */
 const UPDATE_RMS = 0.2;
 const NEWTON_SCHULZ_COEFFICIENTS = [3.4445, -4.775, 2.0315];

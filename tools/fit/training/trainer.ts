@@ -13,7 +13,7 @@ import { convertToWeights, initializeParameters } from './parameters';
 
 /** Fixed, so that the result does not depend on the number of cores. */
 const SHARD_COUNT = 2;
-const PEAK_LEARNING_RATE = 0.01;
+const PEAK_LEARNING_RATE = 0.02;
 const WARM_UP_ITERATIONS = 50;
 const LOG_INTERVAL = 250;
 

@@ -1,4 +1,4 @@
-import { range } from 'd3-array';
+import { range, sum } from 'd3-array';
 
 import {
   createCorrelogram,
@@ -7,14 +7,14 @@ import {
   normalizeCorrelogram,
 } from '../../../src/tempo/correlogram';
 import {
-  AUTOCORRELATION_GAIN,
   countCandidateFeatures,
-  LAG_BEATS,
+  forEachTap,
+  LOG_VARIANCE_GAIN,
   writeCandidateFeatures,
 } from '../../../src/tempo/candidateFeatures';
 import { CANDIDATE_COUNT, findCandidates, type Candidate } from '../../../src/tempo/candidates';
 import { CHANNEL_COUNT } from '../../../src/tempo/network';
-import { convertBpmToLag, STEPS_PER_SECOND } from '../../../src/tempo/timeBase';
+import { STEPS_PER_SECOND } from '../../../src/tempo/timeBase';
 import type { Window } from './batch';
 import { sumLagProducts } from './lagProducts';
 
@@ -28,26 +28,40 @@ export interface WindowFeatures {
   backpropagate(featureGradient: Float32Array, channelGradient: Float32Array): void;
 }
 
-/** The adjoint of `writeCandidateFeatures`, with the candidates and the context held constant. */
+/** The adjoint of `writeCandidateFeatures`, with the candidates held constant. */
 function scatterFeatureGradient(candidates: Candidate[], featureGradient: Float32Array) {
   const lagCount = LAG_COUNT;
-  const gain = AUTOCORRELATION_GAIN;
-  const gradient = new Float32Array(CHANNEL_COUNT * lagCount);
-  candidates.forEach(({ bpm }, candidateIndex) => {
-    let offset = candidateIndex * CANDIDATE_FEATURE_COUNT;
-    const period = convertBpmToLag(bpm);
-    for (const beats of LAG_BEATS) {
-      const lag = beats * period;
-      if (lag >= lagCount - 1) break;
-      const upperGain = gain * (lag - Math.floor(lag));
-      const lowerGain = gain - upperGain;
-      for (let index = Math.floor(lag); index < gradient.length; index += lagCount, offset++) {
-        gradient[index] += lowerGain * featureGradient[offset];
-        gradient[index + 1] += upperGain * featureGradient[offset];
-      }
+  const channelCount = CHANNEL_COUNT;
+  const valueGradient = new Float32Array(channelCount * lagCount);
+  forEachTap(candidates, channelCount, (featureOffset, lag, gain, nextGain) => {
+    for (let channel = 0, index = lag; channel < channelCount; channel++, index += lagCount) {
+      const gradient = featureGradient[featureOffset + channel];
+      valueGradient[index] += gain * gradient;
+      valueGradient[index + 1] += nextGain * gradient;
     }
   });
-  return gradient;
+  const logEnergyGradient = range(channelCount).map(
+    (channel) =>
+      LOG_VARIANCE_GAIN *
+      sum(candidates, (_, row) => featureGradient[row * CANDIDATE_FEATURE_COUNT + channel]),
+  );
+  return { valueGradient, logEnergyGradient };
+}
+
+function readPair(channels: Float32Array, start: number, stride: number, stepCount: number) {
+  const pair = new Float32Array(2 * stepCount);
+  for (let index = 0, offset = start; index < 2 * stepCount; index += 2, offset += stride) {
+    pair[index] = channels[offset];
+    pair[index + 1] = channels[offset + 1];
+  }
+  return pair;
+}
+
+function addPair(channels: Float32Array, start: number, stride: number, pair: Float32Array): void {
+  for (let index = 0, offset = start; index < pair.length; index += 2, offset += stride) {
+    channels[offset] += pair[index];
+    channels[offset + 1] += pair[index + 1];
+  }
 }
 
 /**
@@ -67,40 +81,37 @@ export function computeWindowFeatures(
   const values = correlogram.channels;
 
   const pairs = range(0, CHANNEL_COUNT, 2).map((channel) => {
-    const pair = new Float32Array(2 * stepCount);
-    for (let index = 0; index < pair.length; index++) {
-      pair[index] = channels[start + (index >> 1) * stride + channel + (index & 1)];
-    }
-    const products = sumLagProducts(pair);
+    const products = sumLagProducts(readPair(channels, start + channel, stride, stepCount));
     for (let lag = 0; lag < lagCount; lag++) {
       values[channel * lagCount + lag] = products.output[2 * lag];
       values[(channel + 1) * lagCount + lag] = products.output[2 * lag + 1];
     }
     return { channel, products };
   });
-  normalizeCorrelogram(correlogram);
+  normalizeCorrelogram(correlogram, stepCount);
   const candidates = findCandidates(correlogram.pooled);
   const features = new Float32Array(CANDIDATE_COUNT * CANDIDATE_FEATURE_COUNT);
   writeCandidateFeatures(correlogram, candidates, features);
 
   function backpropagate(featureGradient: Float32Array, channelGradient: Float32Array): void {
-    const valueGradient = scatterFeatureGradient(candidates, featureGradient);
+    const { valueGradient, logEnergyGradient } = scatterFeatureGradient(
+      candidates,
+      featureGradient,
+    );
     const productGradient = new Float32Array(2 * lagCount);
     for (const { channel, products } of pairs) {
       for (const member of [0, 1]) {
         const offset = (channel + member) * lagCount;
         const scale = 1 / (products.output[member] + ENERGY_FLOOR);
-        let energyGradient = 0;
+        let energyGradient = scale * logEnergyGradient[channel + member];
         for (let lag = 0; lag < lagCount; lag++) {
-          productGradient[2 * lag + member] = scale * valueGradient[offset + lag];
-          energyGradient -= scale * valueGradient[offset + lag] * values[offset + lag];
+          const gradient = scale * valueGradient[offset + lag];
+          productGradient[2 * lag + member] = gradient;
+          energyGradient -= gradient * values[offset + lag];
         }
         productGradient[member] += energyGradient;
       }
-      const gradient = products.backpropagate(productGradient);
-      for (let index = 0; index < gradient.length; index++) {
-        channelGradient[start + (index >> 1) * stride + channel + (index & 1)] += gradient[index];
-      }
+      addPair(channelGradient, start + channel, stride, products.backpropagate(productGradient));
     }
   }
   return { candidates, features, backpropagate };
