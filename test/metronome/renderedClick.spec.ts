@@ -166,13 +166,8 @@ function detectTempo(page: Page, bpm: number): Promise<TempoEstimate> {
   return page.evaluate((argument) => window.renderer.detectRenderedTempo(argument), scenario);
 }
 
-for (const bpm of [40, 90, 137]) {
+for (const bpm of [40, 90, 137, 180, 220]) {
   test(`the tempo detector reads the click at ${bpm} BPM`, async ({ page }) => {
     expect((await detectTempo(page, bpm)).bpm).toBeCloseTo(bpm, 1);
   });
 }
-
-test('the tempo detector has the click at 220 BPM as its reading or a rival', async ({ page }) => {
-  const { bpm, rivals } = await detectTempo(page, 220);
-  expect([bpm, ...rivals]).toContainEqual(expect.closeTo(220, 1));
-});

@@ -2,8 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '../../app/hooks';
 import { Readout } from '../../ui/Readout';
 import { useUnitsAction } from '../units/useUnitsAction';
+import { isConfident } from '../../tempo/tempoEstimate';
 import { ConfidenceBar } from './ConfidenceBar';
-import { formatReading, isConfident } from './liveReading';
+import { formatReading } from './liveReading';
 import { selectIsLastReadingShown, selectShownReading } from './liveSelectors';
 
 export function LiveReadout() {

@@ -1,7 +1,8 @@
 import type { RootState } from '../../app/rootReducer';
 import type { AddListener } from '../../app/storeTypes';
 import { i18n } from '../../i18n/i18n';
-import { formatReading, isConfident, type LiveReading } from './liveReading';
+import { isConfident } from '../../tempo/tempoEstimate';
+import { formatReading, type LiveReading } from './liveReading';
 import { selectStatusKey } from './liveSelectors';
 import { estimateReceived } from './liveSlice';
 

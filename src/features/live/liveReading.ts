@@ -1,3 +1,5 @@
+import { isConfident } from '../../tempo/tempoEstimate';
+import { isSameTempo } from '../../tempo/tempoRelations';
 import { MAX_BPM, MIN_BPM } from '../../tempo/tempoRange';
 
 /** An estimate that has a tempo. */
@@ -12,20 +14,10 @@ export interface LiveReading extends Detection {
   detection: Detection;
 }
 
-const MIN_CONFIDENCE_FOR_DECIMAL = 0.5;
 const MAX_RIVAL_COUNT = 2;
-const SAME_TEMPO_TOLERANCE = 0.04;
-
-export function isConfident({ confidence }: { confidence: number }): boolean {
-  return confidence >= MIN_CONFIDENCE_FOR_DECIMAL;
-}
 
 export function formatReading(reading: Detection): string {
   return reading.bpm.toFixed(isConfident(reading) ? 1 : 0);
-}
-
-export function isSameTempo(firstBpm: number, secondBpm: number): boolean {
-  return Math.abs(firstBpm / secondBpm - 1) <= SAME_TEMPO_TOLERANCE;
 }
 
 /** The detector's ranking without `bpm` itself; always includes the half or the double. */

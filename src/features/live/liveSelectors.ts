@@ -1,7 +1,8 @@
 import type { RootState } from '../../app/rootReducer';
 import type { live as liveStrings } from '../../i18n/en/live';
 import { roundBpm } from '../readings/reading';
-import { isConfident, type LiveReading } from './liveReading';
+import { isConfident } from '../../tempo/tempoEstimate';
+import type { LiveReading } from './liveReading';
 import { getShownReading, isActive } from './liveState';
 
 type LiveStatusKey = keyof typeof liveStrings.status;

@@ -1,6 +1,7 @@
-import type { TempoEstimate } from '../../tempo/tempoEstimate';
+import { isConfident, type TempoEstimate } from '../../tempo/tempoEstimate';
 import { clampBpm } from '../../tempo/tempoRange';
-import { createLiveReading, isConfident, isSameTempo, type Detection } from './liveReading';
+import { isSameTempo } from '../../tempo/tempoRelations';
+import { createLiveReading, type Detection } from './liveReading';
 import { getShownReading, HISTORY_SECONDS, type LiveState } from './liveState';
 import { foldIntoRange, type PreferredRangeId } from './preferredRange';
 import { followChoice } from './rivalChoice';

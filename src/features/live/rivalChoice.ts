@@ -1,5 +1,6 @@
 import { clampBpm } from '../../tempo/tempoRange';
-import { isSameTempo, type Detection } from './liveReading';
+import { isSameTempo } from '../../tempo/tempoRelations';
+import type { Detection } from './liveReading';
 
 /** The rival that the user chose, and its ratio to the detected tempo. */
 export interface RivalChoice {
