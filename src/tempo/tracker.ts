@@ -15,6 +15,8 @@ import { HOP_SECONDS } from './timeBase';
 // The probabilities of any beat at which a reading appears and disappears.
 const SHOW_PROBABILITY = 0.2;
 const HIDE_PROBABILITY = 0.14;
+/** Hum spreads its probability thinly over many unrelated tempos. */
+const SHOW_CONFIDENCE = 0.08;
 /** A tempo with less than this fraction of the new one's probability leaves the median at once. */
 const REFUTED_RATIO = 0.5;
 
@@ -51,7 +53,10 @@ export function createTracker(refinementSpan: Span) {
 
     const confidence = smoothConfidence(sumProbabilities(scores, selectedBpm, isSamePulse));
     const beatProbability = smoothBeatProbability(getBeatProbability(scores));
-    const hasBeat = beatProbability >= (secondsShown > 0 ? HIDE_PROBABILITY : SHOW_PROBABILITY);
+    const hasBeat =
+      secondsShown > 0
+        ? beatProbability >= HIDE_PROBABILITY
+        : beatProbability >= SHOW_PROBABILITY && confidence >= SHOW_CONFIDENCE;
     secondsShown = hasBeat ? secondsShown + HOP_SECONDS : 0;
     return { bpm, confidence, rivals, hasBeat };
   };
