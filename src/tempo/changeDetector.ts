@@ -1,6 +1,6 @@
 import { getBeatLossEvidence, getBeatStartEvidence, getNewSongEvidence } from './changeEvidence';
 import { LAG_COUNT, type Correlogram } from './correlogram';
-import type { Scorer } from './score';
+import type { ScoredTempo, Scorer } from './score';
 import type { RatedTempo } from './tempoEstimate';
 import { HOP_SECONDS, STEPS_PER_SECOND } from './timeBase';
 
@@ -35,9 +35,9 @@ function measureSimilarity(first: Float32Array, second: Float32Array): number {
 }
 
 /**
- * Returns a function that tells, hop by hop, whether the music of `song` has ended or a beat has
- * started. It compares the `recent` correlogram and its score with `song` as that was 5 s ago,
- * and sums the evidence over time (CUSUM) until it reaches 1.
+ * Returns a function to call once per hop. It compares the `recent` correlogram with `song` as that
+ * was 5 s ago, and sums the evidence for a change over time (CUSUM). It returns null until the sum
+ * reaches 1, and then the scores of `recent`.
  */
 export function createChangeDetector(score: Scorer) {
   const references: Reference[] = [];
@@ -51,12 +51,12 @@ export function createChangeDetector(score: Scorer) {
     return references[0];
   }
 
-  return (song: Correlogram, recent: Correlogram, tempo: RatedTempo): boolean => {
+  return (song: Correlogram, recent: Correlogram, tempo: RatedTempo): ScoredTempo[] | null => {
     const reference = delayReference(song, tempo);
     const similarity = measureSimilarity(reference.channels, recent.channels);
     if (similarity >= SAME_SONG_SIMILARITY) {
       totalEvidence = 0;
-      return false;
+      return null;
     }
 
     const scores = score(recent);
@@ -67,6 +67,6 @@ export function createChangeDetector(score: Scorer) {
       isEstablished ? getNewSongEvidence(scores, similarity, reference) : -1,
     );
     totalEvidence = Math.max(0, totalEvidence + evidence);
-    return totalEvidence > 1;
+    return totalEvidence > 1 ? scores : null;
   };
 }

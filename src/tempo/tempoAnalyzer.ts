@@ -53,10 +53,11 @@ export function createTempoAnalyzer(weights: Weights): TempoAnalyzer {
     const song = songSpan.read();
     const recent = recentSpan.read();
     const tempo = track(score(song), recent);
-    if (!detectChange(song, recent, tempo)) return tempo;
+    const scoresAfterChange = detectChange(song, recent, tempo);
+    if (!scoresAfterChange) return tempo;
 
     restart(RECENT_SECONDS);
-    return track(score(recent), recent);
+    return track(scoresAfterChange, recent);
   }
 
   function analyze({ isQuiet, hasStopped }: Loudness): Analysis {
