@@ -36,18 +36,22 @@ export function SwipeToDeleteRow({
 }: SwipeToDeleteRowProps) {
   const { width } = useWindowDimensions();
   const [isSwiping, setIsSwiping] = useState(false);
+  // `translationX` counts from activation, which a busy thread delays until late in the swipe.
+  const startX = useSharedValue(0);
   const offset = useSharedValue(0);
   const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
 
   const swipe = Gesture.Pan()
     .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
     .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+    .onBegin(({ absoluteX }) => startX.set(absoluteX))
     .onStart(() => scheduleOnRN(setIsSwiping, true))
-    .onUpdate(({ translationX }) => offset.set(translationX))
-    .onEnd(({ translationX, velocityX }, isCompleted) => {
-      const direction = Math.sign(translationX);
-      const distance = direction * (translationX + velocityX * FLICK_PROJECTION_SECONDS);
-      const isDeleted = isCompleted && distance >= DELETE_DISTANCE;
+    .onUpdate(({ absoluteX }) => offset.set(absoluteX - startX.get()))
+    .onEnd(({ absoluteX, velocityX }, isCompleted) => {
+      const deltaX = absoluteX - startX.get();
+      const direction = Math.sign(deltaX);
+      const flickDistance = Math.max(0, direction * velocityX * FLICK_PROJECTION_SECONDS);
+      const isDeleted = isCompleted && Math.abs(deltaX) + flickDistance >= DELETE_DISTANCE;
       offset.set(
         withTiming(isDeleted ? direction * width : 0, SETTLE_ANIMATION, () => {
           if (isDeleted) scheduleOnRN(onDelete);

@@ -3,7 +3,7 @@ import { expect, test, type Page } from '@playwright/test';
 import { readFileSync } from 'node:fs';
 import { DOUBLE_PRESS_TIMEOUT_MS } from '../../src/ui/input';
 import { createReading, createReadings, formatReadingsFile } from '../readings/createReadings';
-import { dragWithFinger, dragWithMouse } from './input';
+import { dragWithFinger, dragWithMouse, getCenter } from './input';
 import { enterTempo, importFile, saveWithLabel, writeStoredFiles } from './readings';
 
 const THREE_READINGS = createReadings(['Opener', 'Café del Mar', 'Closer']);
@@ -61,6 +61,16 @@ test('a mouse drag deletes a reading and Undo restores its position', async ({ p
   await dragWithMouse(rows.nth(1), -160);
   await page.getByTestId('undo-delete').click();
   await expect(rows).toHaveText([/Opener/, /Café/, /Closer/]);
+});
+
+test('a drag whose moves arrive coalesced still deletes', async ({ page }) => {
+  const rows = await openSavedScreen(page);
+  const { x, y } = await getCenter(rows.nth(1));
+  await page.mouse.move(x, y);
+  await page.mouse.down();
+  for (const distance of [140, 160]) await page.mouse.move(x - distance, y);
+  await page.mouse.up();
+  await expect(rows).toHaveText([/Opener/, /Closer/]);
 });
 
 test.describe('on a touch screen', () => {
