@@ -2,17 +2,11 @@ import { greatest } from 'd3-array';
 
 import { sumProbabilities, type ScoredTempo } from './score';
 import { clampBpm } from './tempoRange';
-import { isSameTempo } from './tempoRelations';
+import { isSameTempo, listMultiples, METRICAL_RATIOS, OCTAVE_RATIOS } from './tempoRelations';
 
-const OCTAVE_RATIOS = [2, 1 / 2];
-const METRICAL_RATIOS = [...OCTAVE_RATIOS, 2 / 3, 3 / 2, 3 / 4, 4 / 3, 3, 1 / 3];
 /** Another tempo displaces a current rival only when it is clearly more probable. */
 const INCUMBENT_FACTOR = 2;
 const INCUMBENT_MARGIN = 0.005;
-
-function listMultiples(bpm: number, ratios: number[]): number[] {
-  return ratios.map((ratio) => ratio * bpm).filter((multiple) => multiple === clampBpm(multiple));
-}
 
 /**
  * Returns the two most probable alternatives to `bpm`, best first; one is its half or its double.

@@ -1,6 +1,5 @@
 import { isConfident } from '../../tempo/tempoEstimate';
-import { isSameTempo } from '../../tempo/tempoRelations';
-import { MAX_BPM, MIN_BPM } from '../../tempo/tempoRange';
+import { isSameTempo, listMultiples, OCTAVE_RATIOS } from '../../tempo/tempoRelations';
 
 /** An estimate that has a tempo. */
 export interface Detection {
@@ -24,9 +23,9 @@ export function formatReading(reading: Detection): string {
 function listRivals(detection: Detection, bpm: number): number[] {
   const ranked = [detection.bpm, ...detection.rivals].filter((rival) => !isSameTempo(rival, bpm));
   const rivals = ranked.slice(0, MAX_RIVAL_COUNT);
-  const octaves = [bpm / 2, bpm * 2].filter((octave) => octave >= MIN_BPM && octave <= MAX_BPM);
+  const octaves = listMultiples(bpm, OCTAVE_RATIOS);
   const hasOctave = rivals.some((rival) => octaves.some((octave) => isSameTempo(rival, octave)));
-  return hasOctave ? rivals : [...rivals.slice(0, MAX_RIVAL_COUNT - 1), octaves[0]];
+  return hasOctave ? rivals : [...rivals.slice(0, MAX_RIVAL_COUNT - 1), Math.min(...octaves)];
 }
 
 export function createLiveReading(

@@ -1,5 +1,5 @@
 import { clampBpm } from '../../tempo/tempoRange';
-import { isSameTempo } from '../../tempo/tempoRelations';
+import { isSameTempo, METRICAL_RATIOS } from '../../tempo/tempoRelations';
 import type { Detection } from './liveReading';
 
 /** The rival that the user chose, and its ratio to the detected tempo. */
@@ -8,7 +8,8 @@ export interface RivalChoice {
   multiplier: number;
 }
 
-const METRICAL_MULTIPLIERS = [1, 2, 1 / 2, 3 / 2, 2 / 3, 3, 1 / 3, 4 / 3, 3 / 4, 4, 1 / 4];
+/** 4 and 1/4 occur when the user chose one octave and the detector moves to the opposite one. */
+const METRICAL_MULTIPLIERS = [1, ...METRICAL_RATIOS, 4, 1 / 4];
 
 /**
  * Finds the chosen tempo in a new detection, through drift and through a change of the detector's
