@@ -9,6 +9,9 @@ const EXPORT_ENVIRONMENT = {
   // Relative URLs let one build run from any directory of a server.
   WEB_BASE_URL: '.',
   EXPO_NO_TELEMETRY: '1',
+  // Removes unused exports: https://docs.expo.dev/guides/tree-shaking/
+  EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '1',
+  EXPO_UNSTABLE_TREE_SHAKING: '1',
 };
 
 function exportWebApp(): void {
