@@ -1,15 +1,21 @@
 import { startApp } from '../src/app/startApp';
 import { createBrowserAppProps } from './browser/browserAppProps';
+import { rewindHistory } from './browser/historyLinking';
 import { registerServiceWorker } from './browser/serviceWorker';
 
-if (!__DEV__) registerServiceWorker();
+async function startBrowserApp(): Promise<void> {
+  await rewindHistory();
+  const appProps = createBrowserAppProps();
+  const demoTempo = new URLSearchParams(location.search).get('demo');
 
-const appProps = createBrowserAppProps();
-const demoTempo = new URLSearchParams(location.search).get('demo');
-
-// A release build drops this branch, and the demo with it.
-if (__DEV__ && demoTempo !== null) {
-  void import('./demo/addDemo').then(({ addDemo }) => startApp(addDemo(appProps, demoTempo)));
-} else {
-  startApp(appProps);
+  // A release build drops this branch, and the demo with it.
+  if (__DEV__ && demoTempo !== null) {
+    const { addDemo } = await import('./demo/addDemo');
+    startApp(addDemo(appProps, demoTempo));
+  } else {
+    startApp(appProps);
+  }
 }
+
+if (!__DEV__) registerServiceWorker();
+void startBrowserApp();

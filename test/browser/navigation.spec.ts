@@ -1,4 +1,5 @@
 import { expect, test } from '@playwright/test';
+import { pressControls } from './input';
 
 test.describe('a sheet', () => {
   test.beforeEach(async ({ page, context }) => {
@@ -24,4 +25,33 @@ test.describe('a sheet', () => {
     await expect(page.getByTestId('permission-help')).toBeHidden();
     await expect(page.getByTestId('live-open-settings')).toBeFocused();
   });
+});
+
+test.describe('after a reload with a sheet open', () => {
+  test.beforeEach(async ({ page }) => {
+    await page.goto('/');
+    await pressControls(page, 'tab-metronome', 'open-practice');
+    await expect(page).toHaveURL('/?depth=2');
+    await page.reload();
+    await expect(page.getByTestId('live-toggle')).toBeVisible();
+  });
+
+  test('one Back leaves the app', async ({ page }) => {
+    await page.goBack();
+    await expect(page).toHaveURL('about:blank');
+  });
+
+  test('Back closes a screen that is opened next', async ({ page }) => {
+    await pressControls(page, 'open-settings');
+    await expect(page).toHaveURL('/?depth=1');
+    await page.goBack();
+    await expect(page.getByTestId('open-settings')).toBeFocused();
+  });
+});
+
+test('a link copied from a sheet opens Live and keeps the previous page', async ({ page }) => {
+  await page.goto('/?depth=2');
+  await expect(page.getByTestId('live-toggle')).toBeVisible();
+  await page.goBack();
+  await expect(page).toHaveURL('about:blank');
 });
