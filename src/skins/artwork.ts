@@ -12,7 +12,7 @@ export interface Size {
 
 /** Evenly spaced, opaque colour stops across the bounding box of a shape. */
 export interface Gradient {
-  direction: 'horizontal' | 'vertical' | 'diagonal' | 'radial';
+  direction: 'horizontal' | 'vertical' | 'diagonal';
   colors: string[];
 }
 

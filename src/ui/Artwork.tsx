@@ -1,26 +1,21 @@
 import { Fragment, memo, useId, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Defs, LinearGradient, Path, RadialGradient, Stop } from 'react-native-svg';
+import Svg, { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 import type { Gradient, Shape, Size } from '../skins/artwork';
 
 function GradientDefinition({ id, gradient }: { id: string; gradient: Gradient }) {
   const { colors, direction } = gradient;
-  const stops = colors.map((color, index) => (
-    <Stop key={index} offset={index / (colors.length - 1)} stopColor={color} />
-  ));
   return (
     <Defs>
-      {direction === 'radial' ? (
-        <RadialGradient id={id}>{stops}</RadialGradient>
-      ) : (
-        <LinearGradient
-          id={id}
-          x2={direction === 'vertical' ? '0%' : '100%'}
-          y2={direction === 'horizontal' ? '0%' : '100%'}
-        >
-          {stops}
-        </LinearGradient>
-      )}
+      <LinearGradient
+        id={id}
+        x2={direction === 'vertical' ? '0%' : '100%'}
+        y2={direction === 'horizontal' ? '0%' : '100%'}
+      >
+        {colors.map((color, index) => (
+          <Stop key={index} offset={index / (colors.length - 1)} stopColor={color} />
+        ))}
+      </LinearGradient>
     </Defs>
   );
 }
