@@ -12,7 +12,8 @@ import { useMeasuredSize } from './useMeasuredSize';
 const PLOT_INSETS = { left: 36, right: 18, top: 10, bottom: 22 };
 const AXIS_FONT_SIZE = 11;
 const MIN_BPM_LABEL_SPACING = 22;
-const TIME_LABEL_FRACTIONS = [1, 0.75, 0.5, 0.25, 0];
+const MIN_WIDE_PLOT_WIDTH = 160;
+const TIME_LABEL_FRACTIONS = { wide: [1, 0.75, 0.5, 0.25, 0], narrow: [1, 0.5, 0] };
 
 /** Tempo against time, on labelled axes. */
 export function Trace({ data, traceStyle }: { data: TraceData; traceStyle: TraceStyle }) {
@@ -29,7 +30,8 @@ export function Trace({ data, traceStyle }: { data: TraceData; traceStyle: Trace
   const bpmTicks = toY
     .ticks(Math.max(2, plot.height / MIN_BPM_LABEL_SPACING))
     .filter(Number.isInteger);
-  const ages = TIME_LABEL_FRACTIONS.map((fraction) => fraction * data.spanSeconds);
+  const fractions = TIME_LABEL_FRACTIONS[plot.width < MIN_WIDE_PLOT_WIDTH ? 'narrow' : 'wide'];
+  const ages = fractions.map((fraction) => fraction * data.spanSeconds);
 
   return (
     <Surface name="card" style={styles.fill}>

@@ -12,3 +12,7 @@ test('spreads the scale across a low space', () => {
   expect(scaleEnd.x).toBeCloseTo(266);
   expect(scaleEnd.y).toBeLessThan(20);
 });
+
+test('numbers only the ends and the middle of the scale in a narrow space', () => {
+  expect(fitGauge(classic.gauge, { width: 112, height: 200 }).numeralStep).toBe(90);
+});

@@ -7,19 +7,24 @@ const MIN_LEGIBLE_SCALE = 0.62;
 
 const EDGEWISE = {
   radiusPerWidth: 3,
-  sideMargin: 34,
   contentHeight: 34,
   tickScale: 0.7,
   numeralOffset: 22,
   numeralSize: 12,
-  numeralStep: 40,
 };
 
-/** The skin's gauge or, in a space too low for it, a flat edgewise meter in the same style. */
+const MIN_WIDE_SCALE_WIDTH = 200;
+const WIDE_SCALE = { sideMargin: 34, numeralStep: 40, minTickStep: 1 };
+const NARROW_SCALE = { sideMargin: 22, numeralStep: 90, minTickStep: 10 };
+
+/** The skin's gauge or, in a space too small for it, a flat edgewise meter in the same style. */
 export function fitGauge(gauge: GaugeStyle, space: Size): GaugeStyle {
   const isMeasured = space.width > 0;
-  if (!isMeasured || space.height / gauge.size.height >= MIN_LEGIBLE_SCALE) return gauge;
+  const scale = Math.min(space.width / gauge.size.width, space.height / gauge.size.height);
+  if (!isMeasured || scale >= MIN_LEGIBLE_SCALE) return gauge;
 
+  const { sideMargin, numeralStep, minTickStep } =
+    space.width < MIN_WIDE_SCALE_WIDTH ? NARROW_SCALE : WIDE_SCALE;
   const radius = EDGEWISE.radiusPerWidth * space.width;
   const x = space.width / 2;
   const top = (space.height - EDGEWISE.contentHeight) / 2;
@@ -28,13 +33,15 @@ export function fitGauge(gauge: GaugeStyle, space: Size): GaugeStyle {
     size: space,
     pivot: { x, y: top + radius },
     radius,
-    sweepDegrees: (360 / Math.PI) * Math.asin((x - EDGEWISE.sideMargin) / radius),
-    ticks: gauge.ticks.map((tick) => ({
-      ...tick,
-      length: tick.length * EDGEWISE.tickScale,
-      width: tick.width * EDGEWISE.tickScale,
-    })),
-    numeralStep: EDGEWISE.numeralStep,
+    sweepDegrees: (360 / Math.PI) * Math.asin((x - sideMargin) / radius),
+    ticks: gauge.ticks
+      .filter((tick) => tick.step >= minTickStep)
+      .map((tick) => ({
+        ...tick,
+        length: tick.length * EDGEWISE.tickScale,
+        width: tick.width * EDGEWISE.tickScale,
+      })),
+    numeralStep,
     numerals: {
       ...gauge.numerals,
       radius: radius - EDGEWISE.numeralOffset,
