@@ -93,6 +93,19 @@ describe('a chosen rival', () => {
     expect(getReadingAfter(halfTimeEstimate, quiet, rivalChosen(175.02)).bpm).toBe(175.02);
   });
 
+  test('carries over from an uncertain reading to the last confident one', () => {
+    const fadeOut = createEstimateAction({ bpm: 88, confidence: 0.3 });
+    const quiet = createEstimateAction({ status: 'quiet' });
+    const reading = getReadingAfter(halfTimeEstimate, fadeOut, rivalChosen(176), quiet);
+    expect(reading.bpm).toBeCloseTo(175.02, 9);
+  });
+
+  test('leaves a last confident reading of another tempo unchanged', () => {
+    const fill = createEstimateAction({ bpm: 103, confidence: 0.2 });
+    const quiet = createEstimateAction({ status: 'quiet' });
+    expect(getReadingAfter(halfTimeEstimate, fill, rivalChosen(206), quiet).bpm).toBe(87.51);
+  });
+
   test('follows the drift of the same music', () => {
     expect(getReadingAfter(...doubled, createEstimateAction({ bpm: 88 })).bpm).toBe(176);
   });

@@ -1,7 +1,7 @@
 import { isConfident, type TempoEstimate } from '../../tempo/tempoEstimate';
 import { clampBpm } from '../../tempo/tempoRange';
 import { isSameTempo } from '../../tempo/tempoRelations';
-import { createLiveReading, type Detection } from './liveReading';
+import { createLiveReading, type Detection, type LiveReading } from './liveReading';
 import { getShownReading, HISTORY_SECONDS, type LiveState } from './liveState';
 import { foldIntoRange, type PreferredRangeId } from './preferredRange';
 import { followChoice } from './rivalChoice';
@@ -47,6 +47,13 @@ function rescaleHistory(state: LiveState, fromBpm: number, toBpm: number): void 
   }
 }
 
+/** Returns `reading` unchanged unless its tempo is `fromBpm`. */
+function rescaleReading(reading: LiveReading, fromBpm: number, toBpm: number): LiveReading {
+  if (!isSameTempo(reading.bpm, fromBpm)) return reading;
+  const bpm = clampBpm(toBpm * (reading.bpm / fromBpm));
+  return createLiveReading(reading.detection, bpm, reading.rivals);
+}
+
 export function applyRivalChoice(state: LiveState, rivalBpm: number): void {
   const shownReading = getShownReading(state);
   if (!shownReading) return;
@@ -55,7 +62,10 @@ export function applyRivalChoice(state: LiveState, rivalBpm: number): void {
   state.rivalChoice = { bpm: rivalBpm, multiplier: rivalBpm / detection.bpm };
   rescaleHistory(state, shownReading.bpm, rivalBpm);
 
-  const chosenReading = createLiveReading(detection, rivalBpm, shownReading.rivals);
-  if (state.reading) state.reading = chosenReading;
-  if (isConfident(chosenReading)) state.lastConfidentReading = chosenReading;
+  state.reading &&= rescaleReading(state.reading, shownReading.bpm, rivalBpm);
+  state.lastConfidentReading &&= rescaleReading(
+    state.lastConfidentReading,
+    shownReading.bpm,
+    rivalBpm,
+  );
 }
