@@ -1,3 +1,4 @@
+import { greatest } from 'd3-array';
 import { err, ok, Result } from 'neverthrow';
 import Papa from 'papaparse';
 import * as v from 'valibot';
@@ -31,6 +32,11 @@ const decodeUtf8 = Result.fromThrowable(
   (): CsvError => 'notUtf8',
 );
 
+/** Papa Parse expects one kind of line ending; a file that was appended to may have two. */
+function normalizeLineEndings(text: string): string {
+  return text.replace(/\r\n?/g, '\n');
+}
+
 function findColumnIndexes(cells: string[]): Header['columnIndexes'] {
   const names = cells.map((cell) => cell.trim().toLowerCase());
   const columnIndexes = new Map<Field, number>();
@@ -41,18 +47,19 @@ function findColumnIndexes(cells: string[]): Header['columnIndexes'] {
   return columnIndexes;
 }
 
-/** The header is the first row with a BPM column; a title may stand above it. */
-function findHeader(text: string): Header | null {
-  for (const delimiter of DELIMITERS) {
+/** Of the rows with a BPM column, the first with the most known headings: a title may be "Tempo". */
+function findHeader(text: string): Header | undefined {
+  const rows = DELIMITERS.flatMap((delimiter) => {
     const { data } = Papa.parse<string[]>(text, { delimiter, preview: HEADER_SEARCH_ROW_COUNT });
-    for (const [rowIndex, cells] of data.entries()) {
-      const columnIndexes = findColumnIndexes(cells);
-      if (columnIndexes.has('bpm')) {
-        return { delimiter, rowIndex, columnCount: cells.length, columnIndexes };
-      }
-    }
-  }
-  return null;
+    return data.map((cells, rowIndex): Header => ({
+      delimiter,
+      rowIndex,
+      columnCount: cells.length,
+      columnIndexes: findColumnIndexes(cells),
+    }));
+  });
+  const candidates = rows.filter(({ columnIndexes }) => columnIndexes.has('bpm'));
+  return greatest(candidates, ({ columnIndexes }) => columnIndexes.size);
 }
 
 function parseRow(cells: string[], header: Header): Result<CsvRow, RowError> {
@@ -90,5 +97,5 @@ function parseText(text: string): Result<ParsedCsv, CsvError> {
 }
 
 export function parseReadingsCsv(bytes: Uint8Array): Result<ParsedCsv, CsvError> {
-  return decodeUtf8(bytes).andThen(parseText);
+  return decodeUtf8(bytes).map(normalizeLineEndings).andThen(parseText);
 }
