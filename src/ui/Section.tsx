@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Card } from './Card';
 import { spacing } from './metrics';
-import { Surface } from './Surface';
 import { Text } from './Text';
 
 /** A titled card on a stack screen or a sheet. */
@@ -11,14 +11,11 @@ export function Section({ title, children }: { title: string; children: ReactNod
       <Text role="heading" aria-level={2} variant="heading">
         {title}
       </Text>
-      <Surface name="card" style={styles.card}>
-        {children}
-      </Surface>
+      <Card>{children}</Card>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   section: { gap: spacing.sm },
-  card: { gap: spacing.sm, padding: spacing.md },
 });

@@ -1,15 +1,14 @@
 import { range } from 'd3-array';
-import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAppSelector } from '../../app/hooks';
 import type { RootScreenProps } from '../../app/routes';
 import { useServices } from '../../services/ServicesContext';
 import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
 import { ChoiceGroup } from '../../ui/ChoiceGroup';
 import { spacing } from '../../ui/metrics';
 import { Sheet } from '../../ui/Sheet';
-import { Surface } from '../../ui/Surface';
 import { Text } from '../../ui/Text';
 import { BarSettings } from './BarSettings';
 import { SETTING_RANGES } from './metronomeSettings';
@@ -17,14 +16,6 @@ import { selectMetronomeSettings } from './metronomeSlice';
 import { PlayToggle } from './PlayToggle';
 import { getRampDurationSeconds } from './rampDuration';
 import { SettingStepper, SettingSwitch, useSetting } from './SettingControls';
-
-function Card({ children }: PropsWithChildren) {
-  return (
-    <Surface name="card" style={styles.card}>
-      {children}
-    </Surface>
-  );
-}
 
 function SubdivisionChoice() {
   const { t } = useTranslation();
@@ -134,7 +125,6 @@ export function PracticeSheet({ navigation }: RootScreenProps<'Practice'>) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.sm, padding: spacing.md },
   choice: { gap: spacing.sm },
   footer: { flexDirection: 'row', gap: spacing.sm },
   footerButton: { flex: 1 },
