@@ -1,5 +1,7 @@
-/** Longer than the 2 s that may pass between two taps of one run. */
-export const IDLE_DELAY_MS = 2500;
+import { RUN_TIMEOUT_MS } from '../tap/tapSlice';
+
+/** Longer than the gap between two taps of one run. */
+export const IDLE_DELAY_MS = RUN_TIMEOUT_MS + 500;
 
 export type InputSource = 'pointer' | 'key';
 
