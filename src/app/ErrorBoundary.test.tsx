@@ -1,11 +1,8 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { pressControls } from '../../test/pressControls';
-import { generateClickTrack } from '../../test/sound/clickTrack';
 import { createFakeServices } from '../../test/standIns/fakeServices';
 import { skins } from '../skins/skins';
 import { App } from './App';
-
-const SAMPLE_RATE = 11_025;
 
 let services: ReturnType<typeof createFakeServices>;
 
@@ -29,8 +26,7 @@ async function failOneRender() {
 
 async function readTempo(bpm: number) {
   await pressControls('live-toggle');
-  const samples = generateClickTrack({ bpm, durationSeconds: 8, sampleRate: SAMPLE_RATE });
-  act(() => services.audioInput.feedSamples(samples, SAMPLE_RATE));
+  act(() => services.audioInput.feedClicks(bpm, 8));
 }
 
 beforeEach(() => {

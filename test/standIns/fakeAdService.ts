@@ -9,7 +9,7 @@ import type {
   ConsentStatus,
 } from '../../src/services/adService';
 
-export const FAKE_BANNER: Banner = {
+const FAKE_BANNER: Banner = {
   headline: 'Test banner',
   body: 'Supplied by the stand-in',
   destination: 'Settings',

@@ -5,7 +5,10 @@ import {
   type AudioInputError,
   type CaptureListener,
 } from '../../src/services/audioInput';
-import { splitIntoFrames } from '../sound/signal';
+import { generateClickTrack } from '../sound/clickTrack';
+import { generateSilence, splitIntoFrames } from '../sound/signal';
+
+const GENERATED_SAMPLE_RATE = 11_025;
 
 /** An AudioInput that the test drives: it answers the prompt, feeds samples and interrupts. */
 export class FakeAudioInput implements AudioInput {
@@ -39,6 +42,16 @@ export class FakeAudioInput implements AudioInput {
     for (const frame of splitIntoFrames(samples, PREFERRED_FRAME_LENGTH)) {
       for (const listener of this.listeners) listener.onFrame(frame, sampleRate);
     }
+  }
+
+  feedClicks(bpm: number, durationSeconds: number) {
+    const sampleRate = GENERATED_SAMPLE_RATE;
+    this.feedSamples(generateClickTrack({ bpm, durationSeconds, sampleRate }), sampleRate);
+  }
+
+  feedSilence(durationSeconds: number) {
+    const sampleRate = GENERATED_SAMPLE_RATE;
+    this.feedSamples(generateSilence({ durationSeconds, sampleRate }), sampleRate);
   }
 
   emitInterruption() {

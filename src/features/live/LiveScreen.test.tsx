@@ -1,10 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { pressControls } from '../../../test/pressControls';
 import { renderApp } from '../../../test/renderApp';
-import { generateClickTrack } from '../../../test/sound/clickTrack';
 import { createFakeServices } from '../../../test/standIns/fakeServices';
-
-const SAMPLE_RATE = 11_025;
 
 let services: ReturnType<typeof createFakeServices>;
 
@@ -14,13 +11,11 @@ beforeEach(async () => {
 });
 
 function feedClicks(bpm: number, durationSeconds: number) {
-  const samples = generateClickTrack({ bpm, durationSeconds, sampleRate: SAMPLE_RATE });
-  act(() => services.audioInput.feedSamples(samples, SAMPLE_RATE));
+  act(() => services.audioInput.feedClicks(bpm, durationSeconds));
 }
 
 function feedSilence(durationSeconds: number) {
-  const samples = new Float32Array(durationSeconds * SAMPLE_RATE);
-  act(() => services.audioInput.feedSamples(samples, SAMPLE_RATE));
+  act(() => services.audioInput.feedSilence(durationSeconds));
 }
 
 function getReadoutLabel(): string {

@@ -1,11 +1,8 @@
-import { generateClickTrack } from '../../../test/sound/clickTrack';
 import { createFakeServices } from '../../../test/standIns/fakeServices';
 import { foregroundChanged, listeningRequested } from '../../app/audioEvents';
 import { createAppStore, type AppStore } from '../../app/store';
 import { selectStatusKey } from './liveSelectors';
 import { stopPressed } from './liveSlice';
-
-const SAMPLE_RATE = 11_025;
 
 let services: ReturnType<typeof createFakeServices>;
 let store: AppStore;
@@ -29,11 +26,6 @@ async function startWithPrompt() {
 async function grantPermission() {
   services.audioInput.answerPrompt('granted');
   await dispatchAndSettle();
-}
-
-function feedClicks(bpm: number, durationSeconds: number) {
-  const samples = generateClickTrack({ bpm, durationSeconds, sampleRate: SAMPLE_RATE });
-  services.audioInput.feedSamples(samples, SAMPLE_RATE);
 }
 
 const setForeground = (isForeground: boolean) =>
@@ -114,9 +106,9 @@ test('an unsupported sample rate is an error', async () => {
 
 test('a discontinuity discards the evidence but not the elapsed time', async () => {
   await dispatchAndSettle(listeningRequested());
-  feedClicks(110, 10);
+  services.audioInput.feedClicks(110, 10);
   for (const listener of services.audioInput.listeners) listener.onDiscontinuity();
-  feedClicks(120, 5);
+  services.audioInput.feedClicks(120, 5);
   const { reading, elapsedSeconds } = store.getState().live;
   expect(reading?.bpm).toBeCloseTo(120, 0);
   expect(elapsedSeconds).toBeGreaterThan(14);
@@ -131,7 +123,7 @@ test('keeps the screen awake only while listening', async () => {
 
 test('announces a steady tempo once', async () => {
   await dispatchAndSettle(listeningRequested());
-  feedClicks(128, 15);
+  services.audioInput.feedClicks(128, 15);
   expect(services.device.announcements).toEqual([
     expect.stringMatching(/^12[78]\.\d beats per minute$/),
   ]);

@@ -88,6 +88,12 @@ test('a tempo change at 40 BPM, with nothing queued, keeps the next beat', async
   expect(getIntervalTempos()).toEqual([40, 120]);
 });
 
+test('half the volume, set while playing, gives a quarter of the gain', async () => {
+  await playFor(0);
+  await dispatchAndWait(settingsChanged({ volume: 5 }));
+  expect(services.clickPlayer.gain).toBe(0.25);
+});
+
 test('Send rounds the tempo, turns the ramp and silent bars off and does not play', () => {
   store.dispatch(settingsChanged({ hasRamp: true, hasSilentBars: true, clicksPerBeat: 2 }));
   store.dispatch(tempoSent(174.96));

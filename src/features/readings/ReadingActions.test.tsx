@@ -1,8 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderApp } from '../../../test/renderApp';
-import { generateClickTrack } from '../../../test/sound/clickTrack';
-
-const SAMPLE_RATE = 11_025;
 
 let services: Awaited<ReturnType<typeof renderApp>>;
 
@@ -13,8 +10,7 @@ beforeEach(async () => {
 });
 
 function playRecord(bpm: number) {
-  const samples = generateClickTrack({ bpm, durationSeconds: 14, sampleRate: SAMPLE_RATE });
-  act(() => services.audioInput.feedSamples(samples, SAMPLE_RATE));
+  act(() => services.audioInput.feedClicks(bpm, 14));
 }
 
 function getStoredReadings() {

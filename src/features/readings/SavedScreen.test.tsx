@@ -91,6 +91,15 @@ test.each([
   expect(getStoredLabels()).toEqual(expectedLabels);
 });
 
+test('Export shares the whole list, also during a search', async () => {
+  await openSavedScreen(['Warmup', 'Encore']);
+  fireEvent.changeText(screen.getByTestId('saved-search'), 'Encore');
+  await pressControls('saved-export');
+  expect(services.fileTransfer.sharedFiles).toEqual([
+    { fileName: 'tempo-readings.csv', text: expect.stringMatching(/\nWarmup,.*\r\nEncore,/) },
+  ]);
+});
+
 test.each([
   ['saved-export', /Couldn't export/],
   ['saved-import', /Couldn't open that file/],

@@ -1,10 +1,10 @@
 import fc from 'fast-check';
-import { createFakeServices } from '../../../test/standIns/fakeServices';
-import { clickRequested, foregroundChanged, listeningRequested } from '../../app/audioEvents';
-import { createAppStore } from '../../app/store';
-import { selectIsLiveActive } from '../live/liveSelectors';
-import { stopPressed as liveStopPressed } from '../live/liveSlice';
-import { selectIsClickPlaying, stopPressed } from './metronomeSlice';
+import { createFakeServices } from '../../test/standIns/fakeServices';
+import { selectIsLiveActive } from '../features/live/liveSelectors';
+import { stopPressed as liveStopPressed } from '../features/live/liveSlice';
+import { selectIsClickPlaying, stopPressed } from '../features/metronome/metronomeSlice';
+import { clickRequested, foregroundChanged, listeningRequested } from './audioEvents';
+import { createAppStore } from './store';
 
 function createApp() {
   const services = createFakeServices();
