@@ -1,4 +1,5 @@
 import { expect, test, type Page } from '@playwright/test';
+import { pauseClock } from './clock';
 
 const TAP_INTERVAL_MS = 1500;
 const START_TIME_MS = Date.UTC(2026, 0, 2, 12);
@@ -47,8 +48,7 @@ for (const [name, sendInput] of Object.entries(inputActions)) {
   test(`the pad stays still while ${name}`, async ({ page, context }) => {
     await page.getByTestId('tab-tap').click();
     const padBounds = await getBounds(page, 'tap-pad');
-    // With the clock paused, a slow machine cannot lengthen the interval between taps.
-    await page.clock.pauseAt(START_TIME_MS + HOUR_MS);
+    await pauseClock(page);
     await sendInput(page);
     await context.setOffline(true);
     for (let tapIndex = 0; tapIndex < 4; tapIndex += 1) {

@@ -1,16 +1,17 @@
 import { expect, test, type Locator, type Page } from '@playwright/test';
 import { DOUBLE_PRESS_TIMEOUT_MS } from '../../src/ui/input';
 import { createReadings, formatReadingsFile } from '../readings/createReadings';
-import { getCenter } from './input';
-import { enterTempo, writeStoredFiles } from './readings';
+import { pauseClock } from './clock';
+import { getCenter, type Point } from './input';
+import { writeStoredFiles } from './storedFiles';
+import { enterTempo } from './toolUse';
 
 test.use({ hasTouch: true });
 
-/** The page's timers stand still between the taps, however busy the machine is. */
-async function tapTwice(page: Page, { x, y }: { x: number; y: number }, intervalMs = 200) {
+async function tapTwice(page: Page, { x, y }: Point, intervalMs = 200) {
   // Not earlier: the fake clock replaces the event timestamps that enterTempo sets.
   await page.clock.install();
-  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 60_000);
+  await pauseClock(page);
   await page.touchscreen.tap(x, y);
   await page.clock.runFor(intervalMs);
   await page.touchscreen.tap(x, y);

@@ -13,6 +13,11 @@ export async function pressControls(page: Page, ...testIds: string[]): Promise<v
   for (const testId of testIds) await page.getByTestId(testId).first().click();
 }
 
+/** Activates each control without a pointer, and without waiting for it to stop moving. */
+export async function dispatchClicks(page: Page, ...testIds: string[]): Promise<void> {
+  for (const testId of testIds) await page.getByTestId(testId).dispatchEvent('click');
+}
+
 /** Waits until the element has stopped moving. */
 export async function getCenter(locator: Locator): Promise<Point> {
   await locator.scrollIntoViewIfNeeded();

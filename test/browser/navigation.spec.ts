@@ -1,5 +1,8 @@
 import { expect, test } from '@playwright/test';
+import { countHistoryEntries } from './history';
 import { pressControls } from './input';
+import { saveWithLabel } from './readings';
+import { enterTempo } from './toolUse';
 
 test.describe('a sheet', () => {
   test.beforeEach(async ({ page, context }) => {
@@ -54,4 +57,15 @@ test('a link copied from a sheet opens Live and keeps the previous page', async 
   await expect(page.getByTestId('live-toggle')).toBeVisible();
   await page.goBack();
   await expect(page).toHaveURL('about:blank');
+});
+
+test('closing two screens at once removes both history entries', async ({ page }) => {
+  await page.goto('/');
+  await enterTempo(page, 120);
+  const expectedCount = await countHistoryEntries(page);
+  await saveWithLabel(page, 'Warmup');
+  await pressControls(page, 'open-saved', 'reading-row');
+  await expect.poll(() => countHistoryEntries(page)).toBe(expectedCount + 2);
+  await pressControls(page, 'reading-send');
+  await expect.poll(() => countHistoryEntries(page)).toBe(expectedCount);
 });

@@ -4,8 +4,7 @@ import { join } from 'node:path';
 import { writeServiceWorker } from '../../tools/web/serviceWorker';
 import { createLaunchOptions } from './chromium';
 import { openAndCacheApp, test, type Deployment } from './deployment';
-import { enterTempo } from './readings';
-import { generateMicrophoneLoop, listenUntilReading, playUntilClick } from './toolUse';
+import { enterTempo, generateMicrophoneLoop, listenUntilReading, playUntilClick } from './toolUse';
 
 const NEW_TITLE = 'Tempo Detector 2';
 

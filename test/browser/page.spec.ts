@@ -1,12 +1,7 @@
 import { expect, test, type Page } from '@playwright/test';
+import { chooseSkin } from './skins';
 
 const BLACK = 'rgb(0, 0, 0)';
-
-async function chooseDarkSkin(page: Page): Promise<void> {
-  await page.goto('/');
-  await page.getByTestId('open-settings').click();
-  await page.getByTestId('skin-dark').click();
-}
 
 async function openWithoutBundle(page: Page): Promise<void> {
   await page.route('**/_expo/**', (route) => route.abort());
@@ -22,13 +17,15 @@ test("the page has the default skin's colour before the app draws", async ({ pag
 });
 
 test("the page has the chosen skin's colour before the app draws", async ({ page }) => {
-  await chooseDarkSkin(page);
+  await page.goto('/');
+  await chooseSkin(page, 'dark');
   await openWithoutBundle(page);
   await expect(page.locator('html')).toHaveCSS('background-color', BLACK);
 });
 
 test("the page and the browser's toolbar follow the skin", async ({ page }) => {
-  await chooseDarkSkin(page);
+  await page.goto('/');
+  await chooseSkin(page, 'dark');
   await expect(page.locator('html')).toHaveCSS('background-color', BLACK);
   await expect(page.locator('meta[name="theme-color"]')).toHaveAttribute('content', '#000000');
 });

@@ -1,8 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 import { openAndCacheApp, test } from './deployment';
 import { pressControls } from './input';
-import { enterTempo } from './readings';
-import { generateMicrophoneLoop, listenUntilReading, playUntilClick } from './toolUse';
+import { enterTempo, generateMicrophoneLoop, listenUntilReading, playUntilClick } from './toolUse';
 
 /** Collects the URLs that the page and its service worker request from now on. */
 function recordRequests(page: Page): string[] {

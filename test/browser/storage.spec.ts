@@ -1,44 +1,49 @@
-import { expect, test } from '@playwright/test';
+import { expect, test, type Page } from '@playwright/test';
 import { createReadings, formatReadingsFile } from '../readings/createReadings';
-import {
-  enterTempo,
-  readStoredFile,
-  saveWithLabel,
-  waitForStoredText,
-  writeStoredFiles,
-} from './readings';
+import { saveWithLabel } from './readings';
+import { readStoredFile, waitForStoredText, writeStoredFiles } from './storedFiles';
+import { enterTempo } from './toolUse';
 
-test("two tabs keep and show each other's readings", async ({ page, context }) => {
-  const secondPage = await context.newPage();
-  for (const tab of [page, secondPage]) {
-    await tab.goto('/');
-    await enterTempo(tab, 120);
-  }
-  await saveWithLabel(page, 'tap', 'First tab');
-  await saveWithLabel(secondPage, 'tap', 'Second tab');
-  for (const tab of [page, secondPage]) {
-    await tab.getByTestId('open-saved').click();
-    await expect(tab.getByTestId('reading-row')).toHaveText([/Second tab/, /First tab/]);
-  }
-});
+test.describe('with two tabs', () => {
+  let secondPage: Page;
 
-test('a save in one tab keeps the unsaved reading of a closed tab', async ({ page, context }) => {
-  const closingPage = await context.newPage();
-  for (const tab of [page, closingPage]) {
-    await tab.goto('/');
-    await enterTempo(tab, 120);
+  // Playwright waits for frames before a click, and a background tab draws few of them.
+  async function saveInTab(tab: Page, label: string) {
+    await tab.bringToFront();
+    await saveWithLabel(tab, label);
   }
-  // Its saves never begin, as when the tab closes first.
-  await closingPage.evaluate(() => {
-    navigator.locks.request = () => new Promise<never>(() => undefined);
+
+  test.beforeEach(async ({ page, context }) => {
+    await page.goto('/');
+    await enterTempo(page, 120);
+    secondPage = await context.newPage();
+    await secondPage.goto('/');
+    await enterTempo(secondPage, 120);
   });
-  await saveWithLabel(closingPage, 'tap', 'Closed tab');
-  await closingPage.close();
-  await saveWithLabel(page, 'tap', 'Open tab');
-  await waitForStoredText(page, 'readings.json', 'Open tab');
-  await page.reload();
-  await page.getByTestId('open-saved').click();
-  await expect(page.getByTestId('reading-row')).toHaveText([/Open tab/, /Closed tab/]);
+
+  test("each keeps and shows the other's readings", async ({ page }) => {
+    await saveInTab(page, 'First tab');
+    await saveInTab(secondPage, 'Second tab');
+    for (const tab of [page, secondPage]) {
+      await tab.bringToFront();
+      await tab.getByTestId('open-saved').click();
+      await expect(tab.getByTestId('reading-row')).toHaveText([/Second tab/, /First tab/]);
+    }
+  });
+
+  test('a save in one keeps the unsaved reading of the other, now closed', async ({ page }) => {
+    // Its saves never begin, as when the tab closes first.
+    await secondPage.evaluate(() => {
+      navigator.locks.request = () => new Promise<never>(() => undefined);
+    });
+    await saveInTab(secondPage, 'Closed tab');
+    await secondPage.close();
+    await saveInTab(page, 'Open tab');
+    await waitForStoredText(page, 'readings.json', 'Open tab');
+    await page.reload();
+    await page.getByTestId('open-saved').click();
+    await expect(page.getByTestId('reading-row')).toHaveText([/Open tab/, /Closed tab/]);
+  });
 });
 
 test('a damaged file is kept and the previous one loads, with a notice', async ({ page }) => {
@@ -62,7 +67,7 @@ test('a save over the quota is shown, and succeeds once there is room', async ({
   await session.send('Storage.overrideQuotaForOrigin', { origin: baseURL!, quotaSize: 1 });
   await page.goto('/');
   await enterTempo(page, 120);
-  await saveWithLabel(page, 'tap', 'Warmup');
+  await saveWithLabel(page, 'Warmup');
   await expect(page.getByTestId('readings-notice')).toContainText("Couldn't save your readings");
   await session.send('Storage.overrideQuotaForOrigin', { origin: baseURL! });
   await expect(page.getByTestId('readings-notice')).toBeHidden({ timeout: 30_000 });
@@ -76,7 +81,7 @@ test('without storage the app says so and keeps readings in memory', async ({ pa
   await page.goto('/');
   await expect(page.getByTestId('readings-notice')).toContainText('no storage');
   await enterTempo(page, 120);
-  await saveWithLabel(page, 'tap', 'Warmup');
+  await saveWithLabel(page, 'Warmup');
   await page.getByTestId('open-saved').click();
   await expect(page.getByTestId('reading-row')).toHaveText([/Warmup/]);
 });

@@ -1,6 +1,6 @@
-import AxeBuilder from '@axe-core/playwright';
 import { expect, test, type CDPSession, type Page } from '@playwright/test';
 import { generateTaps } from '../tapRuns';
+import { findAxeViolations } from './accessibility';
 import { dragWithFinger, getCenter, tapWithFinger, type Point } from './input';
 
 // Input events carry explicit timestamps, so the results do not depend on the machine's speed.
@@ -47,6 +47,8 @@ test.use({ hasTouch: true });
 
 test.beforeEach(async ({ page, context }) => {
   await page.goto('/');
+  // The banner's arrival resizes the pad.
+  await expect(page.getByTestId('ad-slot')).toBeVisible();
   await page.getByTestId('tab-tap').click();
   padCenter = await getCenter(page.getByTestId('tap-pad'));
   session = await context.newCDPSession(page);
@@ -130,7 +132,6 @@ test.describe('when the screen overflows', () => {
   test.use({ viewport: { width: 320, height: 460 } });
 
   test('a finger sliding on the pad does not scroll the screen', async ({ page }) => {
-    await expect(page.getByTestId('ad-slot')).toBeVisible();
     await expect(page.getByTestId('tap-send')).not.toBeInViewport({ ratio: 1 });
     const pad = page.getByTestId('tap-pad');
     await pad.click({ trial: true });
@@ -174,10 +175,8 @@ test.describe('on a small screen', () => {
   test('the units sheet has no accessibility violations', async ({ page }) => {
     await tapWithFinger(page.getByTestId('tap-pad'), generateTaps(120, 4));
     await page.getByTestId('tap-readout').click();
-    const { violations } = await new AxeBuilder({ page })
-      .include('[data-testid=units-sheet]')
-      .analyze();
-    expect(violations).toEqual([]);
+    await expect(page.getByTestId('units-sheet')).toBeVisible();
+    expect(await findAxeViolations(page)).toEqual([]);
   });
 
   test('tapping does not move the pad', async ({ page }) => {

@@ -1,5 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 import { generateClickTrack } from '../sound/clickTrack';
+import { generateTaps } from '../tapRuns';
+import { pressControls, tapWithFinger } from './input';
 import { MICROPHONE_SAMPLE_RATE } from './microphone';
 
 /** 32 whole beats, so that it loops on the beat. */
@@ -15,6 +17,13 @@ export async function listenUntilReading(page: Page): Promise<void> {
   });
 }
 
+/** Opens the Tap tab and taps four times. */
+export async function enterTempo(page: Page, bpm: number): Promise<void> {
+  await page.getByTestId('tab-tap').click();
+  await tapWithFinger(page.getByTestId('tap-pad'), generateTaps(bpm, 4));
+  await expect(page.getByTestId('tap-save')).toBeEnabled();
+}
+
 /** Presses Play and waits until the audio graph has rendered a click to its end. */
 export async function playUntilClick(page: Page): Promise<void> {
   await page.evaluate(() => {
@@ -24,7 +33,6 @@ export async function playUntilClick(page: Page): Promise<void> {
       start.apply(this, startArguments);
     };
   });
-  await page.getByTestId('tab-metronome').click();
-  await page.getByTestId('metronome-toggle').click();
+  await pressControls(page, 'tab-metronome', 'metronome-toggle');
   await page.waitForFunction(() => window.hasRenderedClick);
 }

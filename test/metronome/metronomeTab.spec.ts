@@ -1,6 +1,6 @@
 import { expect, test, type Page } from '@playwright/test';
 import { getMaxErrorMs } from './clickOnsets';
-import { installOutputProbe, waitForOnsets } from './outputProbe';
+import { getOnsets, installOutputProbe, waitForOnsets } from './outputProbe';
 import { recordSwing } from './swingProbe';
 
 // The probe's worklet is a blob.
@@ -65,14 +65,15 @@ test('the pendulum follows the heard click under 200 ms of output latency', asyn
   expect(Math.abs(lagMs)).toBeLessThan(80);
 });
 
-test('with reduced motion the lamps mark the beat and the pendulum rests', async ({ page }) => {
-  await page.emulateMedia({ reducedMotion: 'reduce' });
-  await page.reload();
-  await page.getByTestId('tab-metronome').click();
-  await page.getByTestId('metronome-toggle').click();
-  await expect(page.getByTestId('beat-lamp-on')).toBeVisible();
-  const frames = await recordSwing(page, 1.2);
-  expect(Math.max(...frames.map(({ radians }) => Math.abs(radians)))).toBe(0);
+test.describe('with reduced motion', () => {
+  test.use({ contextOptions: { reducedMotion: 'reduce' } });
+
+  test('the lamps mark the beat and the pendulum rests', async ({ page }) => {
+    await page.getByTestId('metronome-toggle').click();
+    await expect(page.getByTestId('beat-lamp-on')).toBeVisible();
+    const frames = await recordSwing(page, 1.2);
+    expect(Math.max(...frames.map(({ radians }) => Math.abs(radians)))).toBe(0);
+  });
 });
 
 test('a held mouse button repeats up to the limit and no further', async ({ page }) => {
@@ -82,6 +83,7 @@ test('a held mouse button repeats up to the limit and no further', async ({ page
   await expect(page.getByTestId('metronome-plus')).toBeDisabled();
   await page.mouse.up();
   await page.getByTestId('metronome-minus').click();
+  // Three repeat intervals, in which a key that still repeated would change the tempo.
   await page.waitForTimeout(300);
   await expectTempo(page, 219);
 });
@@ -101,7 +103,7 @@ test('a key held by keyboard up to the limit works again afterwards', async ({ p
 
 test('plays after quick Play and Stop presses', async ({ page }) => {
   await page.getByTestId('metronome-toggle').click({ clickCount: 11 });
-  const earlierOnsets = await waitForOnsets(page, 0);
+  const earlierOnsets = await getOnsets(page);
   await waitForOnsets(page, earlierOnsets.length + 3);
   await expect(page.getByTestId('metronome-status')).toHaveText('Playing');
 });

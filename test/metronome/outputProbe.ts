@@ -40,7 +40,11 @@ export async function installOutputProbe(page: Page): Promise<void> {
   }, WORKLET_SOURCE);
 }
 
+export function getOnsets(page: Page): Promise<Onset[]> {
+  return page.evaluate(() => window.clickOnsets);
+}
+
 export async function waitForOnsets(page: Page, minCount: number): Promise<Onset[]> {
   await page.waitForFunction((count) => window.clickOnsets.length >= count, minCount);
-  return page.evaluate(() => window.clickOnsets);
+  return getOnsets(page);
 }

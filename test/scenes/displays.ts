@@ -37,7 +37,7 @@ export async function applyDisplay(page: Page, session: CDPSession, display: Dis
 }
 
 /** Runs in the page. Insets arrive through a CSS transition, and measured sizes a frame later. */
-async function waitForStableLayout() {
+export async function waitForStableLayout() {
   let unchangedFrameCount = 0;
   let previousLayout = '';
   while (unchangedFrameCount < 3) {

@@ -1,8 +1,9 @@
-import AxeBuilder from '@axe-core/playwright';
-import { expect, test, type Page } from '@playwright/test';
+import { expect, test } from '@playwright/test';
+import { findAxeViolations } from '../browser/accessibility';
+import { SKIN_IDS } from '../browser/skins';
 import { applyDisplay, DISPLAYS, KEYBOARD_OPEN, PHONE } from './displays';
 import { findLayoutFaults } from './layoutFaults';
-import { SKIN_IDS, visitScenes } from './scenes';
+import { visitScenes } from './scenes';
 
 /** Set by `npm run screenshots`. */
 const screenshotDirectory = process.env.SCREENSHOT_DIRECTORY;
@@ -10,15 +11,6 @@ const screenshotDirectory = process.env.SCREENSHOT_DIRECTORY;
 // A UK locale, so that the consent form is among the scenes.
 test.use({ locale: 'en-GB' });
 test.describe.configure({ mode: 'parallel', timeout: 15 * 60_000 });
-
-async function findAxeViolations(page: Page): Promise<string[]> {
-  // Legacy mode runs in the page itself, which is enough for an app without frames.
-  const { violations } = await new AxeBuilder({ page })
-    .options({ resultTypes: ['violations'] })
-    .setLegacyMode()
-    .analyze();
-  return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
-}
 
 for (const skinId of SKIN_IDS) {
   test(`every scene is accessible and fits every display in ${skinId}`, async ({ page }) => {

@@ -1,5 +1,8 @@
 import { expect, type Page } from '@playwright/test';
-import { enterTempo, importFile, writeStoredFiles } from '../browser/readings';
+import { pressControls } from '../browser/input';
+import { importFile } from '../browser/readings';
+import { writeStoredFiles } from '../browser/storedFiles';
+import { enterTempo } from '../browser/toolUse';
 import { generateGroove } from '../sound/groove';
 import { generateNoise } from '../sound/noise';
 import { generateSilence } from '../sound/signal';
@@ -9,8 +12,6 @@ import {
   playIntoMicrophone,
   SOUND_SAMPLE_RATE as sampleRate,
 } from './switchableMicrophone';
-
-export const SKIN_IDS = ['classic', 'risograph', 'seismograph', 'dark'];
 
 const GROOVE_BPM = 127.9;
 const STATUS_TIMEOUT_MS = 40_000;
@@ -22,10 +23,6 @@ const SET_LIST_CSV = [
   ',96,tap',
   'Encore,fast,live',
 ].join('\n');
-
-async function pressControls(page: Page, ...testIds: string[]) {
-  for (const testId of testIds) await page.getByTestId(testId).first().click();
-}
 
 async function waitForLiveStatus(page: Page, status: string | RegExp) {
   await expect(page.getByTestId('live-status')).toHaveText(status, { timeout: STATUS_TIMEOUT_MS });

@@ -1,8 +1,9 @@
 import { expect, test, type Page } from '@playwright/test';
 import { extent, mean, range } from 'd3-array';
 import { PNG } from 'pngjs';
+import { chooseSkin, SKIN_IDS } from '../browser/skins';
 import { generateClickTrack } from '../sound/clickTrack';
-import { SKIN_IDS } from './scenes';
+import { waitForStableLayout } from './displays';
 import {
   installSwitchableMicrophone,
   playIntoMicrophone,
@@ -18,10 +19,10 @@ test.beforeEach(async ({ page }) => {
   await expect(page.getByTestId('ad-banner')).toBeVisible();
 });
 
-async function chooseSkin(page: Page, skinId: string) {
-  await page.getByTestId('open-settings').click();
-  await page.getByTestId(`skin-${skinId}`).click();
-  await page.getByTestId('go-back').click();
+/** A new skin reaches the tabs in a deferred render, which ends before the page is next idle. */
+async function waitForRestyle(page: Page) {
+  await page.evaluate(() => new Promise((resolve) => requestIdleCallback(resolve)));
+  await page.evaluate(waitForStableLayout);
 }
 
 async function waitForReading(page: Page) {
@@ -42,26 +43,30 @@ function measureDifferenceOffset(firstImage: Buffer, secondImage: Buffer) {
   };
 }
 
-for (const skinId of SKIN_IDS) {
-  test(`the ink of TAP is centred on the pad in ${skinId}`, async ({ page }) => {
-    await page.emulateMedia({ reducedMotion: 'reduce' });
-    await page.reload();
-    await chooseSkin(page, skinId);
-    await page.getByTestId('tab-tap').click();
-    const pad = page.getByTestId('tap-pad');
-    const withLabel = await pad.screenshot();
-    await pad.getByText('TAP').evaluate((label) => (label.style.visibility = 'hidden'));
-    const { x, y } = measureDifferenceOffset(withLabel, await pad.screenshot());
-    expect(Math.max(Math.abs(x), Math.abs(y))).toBeLessThanOrEqual(MAX_CENTERING_ERROR_PT);
-  });
-}
+test.describe('with reduced motion', () => {
+  // The skin transition would otherwise differ between the two screenshots.
+  test.use({ contextOptions: { reducedMotion: 'reduce' } });
+
+  for (const skinId of SKIN_IDS) {
+    test(`the ink of TAP is centred on the pad in ${skinId}`, async ({ page }) => {
+      await chooseSkin(page, skinId);
+      await page.getByTestId('tab-tap').click();
+      await waitForRestyle(page);
+      const pad = page.getByTestId('tap-pad');
+      const withLabel = await pad.screenshot();
+      await pad.getByText('TAP').evaluate((label) => (label.style.visibility = 'hidden'));
+      const { x, y } = measureDifferenceOffset(withLabel, await pad.screenshot());
+      expect(Math.max(Math.abs(x), Math.abs(y))).toBeLessThanOrEqual(MAX_CENTERING_ERROR_PT);
+    });
+  }
+});
 
 test('nothing on Live shifts as the status and digits change', async ({ page }) => {
   await page.setViewportSize({ width: 320, height: 568 });
   await chooseSkin(page, 'risograph');
   const testIds = ['live-readout', 'live-save', 'live-send', 'tab-live'];
   const getBoxes = () => Promise.all(testIds.map((id) => page.getByTestId(id).boundingBox()));
-  await expect(page.getByTestId('live-readout')).toBeVisible();
+  await waitForRestyle(page);
   const initialBoxes = await getBoxes();
 
   await page.getByTestId('live-toggle').click();

@@ -1,6 +1,7 @@
 import type { Locator } from '@playwright/test';
+import { pauseClock } from '../../browser/clock';
 import { dragWithFinger, pressControls, tapWithFinger } from '../../browser/input';
-import { waitForOnsets } from '../../metronome/outputProbe';
+import { getOnsets } from '../../metronome/outputProbe';
 import { recordSwing } from '../../metronome/swingProbe';
 import { DEFAULT_SCENARIO, type Driver } from '../driver';
 import type { BrowserApp } from './browserApp';
@@ -12,13 +13,11 @@ const MAX_SLIP_SECONDS = 0.025;
 const MAX_RECORDING_ATTEMPT_COUNT = 5;
 /** Short, so that React renders between two of the app's timers. */
 const CLOCK_STEP_MS = 50;
-/** The page's clock can be paused only at a time that it has not reached. */
-const PAUSE_OFFSET_MS = 60_000;
 
 /** Holds for `durationMs` of the page's own clock, which CPU load cannot stretch. */
 async function holdMouseButton(locator: Locator, durationMs: number): Promise<void> {
   const { clock, mouse } = locator.page();
-  await clock.pauseAt(Date.now() + PAUSE_OFFSET_MS);
+  await pauseClock(locator.page());
   await locator.hover();
   await mouse.down();
   for (let heldMs = 0; heldMs < durationMs; heldMs += CLOCK_STEP_MS) {
@@ -72,7 +71,7 @@ export function createPlaywrightDriver(app: BrowserApp): Driver {
     async recordMetronome(durationSeconds) {
       const recording = recordSwing(app.page, durationSeconds);
       const frames = await pressWhileRecording('metronome-toggle', recording);
-      const onsets = await waitForOnsets(app.page, 0);
+      const onsets = await getOnsets(app.page);
       return {
         clickSeconds: onsets.map(({ seconds }) => seconds),
         swing: frames.map((frame) => ({ seconds: frame.readSeconds, deflection: frame.radians })),
