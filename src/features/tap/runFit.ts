@@ -9,7 +9,7 @@ const MAX_RESIDUAL_BEATS = 0.18;
 
 export interface RunFit {
   bpm: number;
-  /** Half the width of a 95% confidence interval that allows for drift. */
+  /** Half the width of the 95% confidence interval. */
   marginBpm: number;
   tapCount: number;
 }

@@ -1,11 +1,13 @@
-import { greatest, pairs, sum } from 'd3-array';
+import { max, pairs, sum } from 'd3-array';
 
 // Wing and Kristofferson's model of tapping: each tap has a motor error of its own, and each beat
 // has a timekeeper error that shifts all later taps. Tapping along to music shows mostly the
 // first; from memory the second accumulates. `timekeeperShare` is its part of the two variances.
-const TIMEKEEPER_SHARES = [1, 1 / 2, 1 / 4, 1 / 8, 1 / 16, 1 / 32, 1 / 64, 1 / 128, 1 / 256];
-/** The drop in log-likelihood at the ends of a 95% profile-likelihood interval. */
-const SHARE_BOUND_DROP = 1.92;
+const TIMEKEEPER_SHARES = [1, 1 / 2, 1 / 4, 1 / 8, 1 / 16, 1 / 32];
+/** Independent errors exceed this log-likelihood ratio in at most a fifth of runs. */
+const MIN_DRIFT_EVIDENCE = 0.3;
+/** The drop in log-likelihood at a one-sided 95% bound. */
+const SHARE_BOUND_DROP = 1.35;
 
 export interface DataPoint {
   x: number;
@@ -64,16 +66,12 @@ export function fitSlope(points: DataPoint[], timekeeperShare: number): SlopeFit
   };
 }
 
-/**
- * Returns the slope at the likeliest timekeeper share, and the margin at the largest share that
- * `points` do not rule out: a short run that drifts often looks like one that does not.
- */
-export function fitSlopeAllowingDrift(
-  points: DataPoint[],
-): Pick<SlopeFit, 'slope' | 'slopeMargin'> {
-  const fits = TIMEKEEPER_SHARES.map((share) => fitSlope(points, share));
-  const likeliestFit = greatest(fits, (fit) => fit.logLikelihood) ?? fits[0];
-  const minLogLikelihood = likeliestFit.logLikelihood - SHARE_BOUND_DROP;
-  const boundFit = fits.find((fit) => fit.logLikelihood >= minLogLikelihood) ?? likeliestFit;
-  return { slope: likeliestFit.slope, slopeMargin: boundFit.slopeMargin };
+/** Where `points` show drift, fits with the largest timekeeper share that they do not rule out. */
+export function fitSlopeAllowingDrift(points: DataPoint[]): SlopeFit {
+  const steadyFit = fitSlope(points, 0);
+  const driftFits = TIMEKEEPER_SHARES.map((share) => fitSlope(points, share));
+  const peakLogLikelihood = max(driftFits, (fit) => fit.logLikelihood) ?? -Infinity;
+  if (peakLogLikelihood <= steadyFit.logLikelihood + MIN_DRIFT_EVIDENCE) return steadyFit;
+  const minLogLikelihood = peakLogLikelihood - SHARE_BOUND_DROP;
+  return driftFits.find((fit) => fit.logLikelihood >= minLogLikelihood) ?? steadyFit;
 }
