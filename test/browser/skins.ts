@@ -23,3 +23,8 @@ export async function chooseSkin(page: Page, skinId: SkinId): Promise<void> {
   await dispatchClicks(page, 'open-settings', `skin-${skinId}`, 'go-back');
   await expect(page.getByTestId('settings-screen')).toHaveCount(0);
 }
+
+/** A new skin reaches the tabs in a deferred render, which ends before the page is next idle. */
+export async function waitForRestyle(page: Page): Promise<void> {
+  await page.evaluate(() => new Promise((resolve) => requestIdleCallback(resolve)));
+}

@@ -1,7 +1,7 @@
 import { expect, test, type Page } from '@playwright/test';
 import { extent, mean, range } from 'd3-array';
 import { PNG } from 'pngjs';
-import { chooseSkin, SKIN_IDS } from '../browser/skins';
+import { chooseSkin, SKIN_IDS, waitForRestyle } from '../browser/skins';
 import { generateClickTrack } from '../sound/clickTrack';
 import { waitForStableLayout } from './displays';
 import {
@@ -18,12 +18,6 @@ test.beforeEach(async ({ page }) => {
   await page.goto('/');
   await expect(page.getByTestId('ad-banner')).toBeVisible();
 });
-
-/** A new skin reaches the tabs in a deferred render, which ends before the page is next idle. */
-async function waitForRestyle(page: Page) {
-  await page.evaluate(() => new Promise((resolve) => requestIdleCallback(resolve)));
-  await page.evaluate(waitForStableLayout);
-}
 
 async function waitForReading(page: Page) {
   await playIntoMicrophone(page, generateClickTrack({ bpm: 120, durationSeconds: 2, sampleRate }));
@@ -52,6 +46,7 @@ test.describe('with reduced motion', () => {
       await chooseSkin(page, skinId);
       await page.getByTestId('tab-tap').click();
       await waitForRestyle(page);
+      await page.evaluate(waitForStableLayout);
       const pad = page.getByTestId('tap-pad');
       const withLabel = await pad.screenshot();
       await pad.getByText('TAP').evaluate((label) => (label.style.visibility = 'hidden'));
@@ -67,6 +62,7 @@ test('nothing on Live shifts as the status and digits change', async ({ page }) 
   const testIds = ['live-readout', 'live-save', 'live-send', 'tab-live'];
   const getBoxes = () => Promise.all(testIds.map((id) => page.getByTestId(id).boundingBox()));
   await waitForRestyle(page);
+  await page.evaluate(waitForStableLayout);
   const initialBoxes = await getBoxes();
 
   await page.getByTestId('live-toggle').click();
