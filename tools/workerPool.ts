@@ -23,6 +23,8 @@ export async function* streamFromWorkers<Task, Result>({
     filename: workerPath,
     minThreads: threadCount,
     maxThreads: threadCount,
+    // By default a task that finds every thread busy moves to the end of the queue.
+    stricterFIFO: true,
   });
   const progressBar = new SingleBar({
     format: `${label} [{bar}] {value}/{total}`,
