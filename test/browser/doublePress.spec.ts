@@ -8,7 +8,16 @@ import { enterTempo } from './toolUse';
 
 test.use({ hasTouch: true });
 
+/** The fake clock cannot cancel an earlier press's real timer, which would end the double press. */
+function waitForPressTimeout(page: Page): Promise<void> {
+  return page.evaluate(
+    (timeoutMs) => new Promise((resolve) => setTimeout(resolve, timeoutMs)),
+    DOUBLE_PRESS_TIMEOUT_MS,
+  );
+}
+
 async function tapTwice(page: Page, { x, y }: Point, intervalMs = 200) {
+  await waitForPressTimeout(page);
   // Not earlier: the fake clock replaces the event timestamps that enterTempo sets.
   await page.clock.install();
   await pauseClock(page);
