@@ -3,7 +3,7 @@ import { createBundledDetector } from '../tools/detect/bundledDetector';
 import { streamAudio } from '../tools/detect/streamAudio';
 
 /** The detector's own rate, which keeps generated test audio small. */
-export const TEST_SAMPLE_RATE = 11_025;
+export const TEST_SAMPLE_RATE = 22_050;
 
 /** Streams `samples` through a new detector and returns its estimates from `fromSeconds` on. */
 export function detectFrom(

@@ -108,6 +108,8 @@ export function createAutocorrelator(channelCount: number): Autocorrelator {
     const excluded = createSums();
     let excludedLagCount = LAG_COUNT;
     let firstStep = 0;
+    // The step at which `correlogram` was computed, or null after a truncation.
+    let readStep: number | null = null;
 
     // The last such product at a lag arrives that many steps after the start of the span.
     function excludeEarlierProducts(): void {
@@ -121,6 +123,8 @@ export function createAutocorrelator(channelCount: number): Autocorrelator {
 
     return {
       read() {
+        if (readStep === currentStep) return correlogram;
+        readStep = currentStep;
         const { channels } = correlogram;
         const decay = getDecay(currentStep - firstStep);
         subtractScaled(sums, excluded, decay, channels);
@@ -138,6 +142,7 @@ export function createAutocorrelator(channelCount: number): Autocorrelator {
         if (snapshotIndex * SNAPSHOT_STEPS <= firstStep) return;
         firstStep = snapshotIndex * SNAPSHOT_STEPS;
         excludedLagCount = 0;
+        readStep = null;
         excludeEarlierProducts();
       },
     };

@@ -4,12 +4,13 @@ import { convertBpmToLag } from './timeBase';
 
 /** Lags in beats. The score reads each channel's mean autocorrelation over each group. */
 const LAG_GROUPS = [
-  ...[1 / 4, 1 / 3, 1 / 2, 2 / 3, 3 / 4, 1, 1.5, 2, 3, 4, 6, 8].map((beats) => [beats]),
-  [5 / 4, 7 / 4, 9 / 4, 11 / 4],
-  [4 / 3, 5 / 3, 7 / 3, 8 / 3],
-  [2.5, 3.5, 4.5, 5.5, 6.5, 7.5],
-  [5, 7, 9, 11],
-  [10, 12, 14, 16],
+  ...[1 / 2, 1, 2, 3, 4].map((beats) => [beats]),
+  [1 / 4, 3 / 4, 5 / 4, 7 / 4, 9 / 4, 11 / 4],
+  [1 / 3, 2 / 3, 4 / 3, 5 / 3, 7 / 3, 8 / 3],
+  [1.5, 2.5, 3.5, 4.5],
+  [5, 7],
+  [6, 12],
+  [8, 16],
 ];
 /** Brings typical autocorrelation values to about unit scale. */
 const AUTOCORRELATION_GAIN = 4;
@@ -19,7 +20,8 @@ export const MAX_WINDOW_SECONDS = 16;
 
 const CENTER_BPM = 110;
 const CENTER_SECONDS = 7;
-const CONTEXT_COUNT = 4;
+const SALIENCE_GAIN = 0.5;
+const CONTEXT_COUNT = 5;
 
 const TAPS = LAG_GROUPS.flatMap((lags, groupIndex) =>
   lags.map((beats) => ({ beats, groupIndex, gain: AUTOCORRELATION_GAIN / lags.length })),
@@ -54,7 +56,8 @@ export function forEachTap(
 
 /**
  * Writes one row of score inputs per candidate: every channel's log variance and its value for
- * each lag group, then the log tempo, its square, the log duration and the highest salience.
+ * each lag group, then the log tempo, its square, the step alignment, the log duration and the
+ * highest salience.
  */
 export function writeCandidateFeatures(
   { channels, variances, seconds }: Correlogram,
@@ -73,9 +76,12 @@ export function writeCandidateFeatures(
   const featureCount = countCandidateFeatures(variances.length);
   const logVariances = variances.map((variance) => LOG_VARIANCE_GAIN * Math.log(variance));
   const logDuration = Math.log2(Math.min(seconds, MAX_WINDOW_SECONDS) / CENTER_SECONDS);
+  const salience = SALIENCE_GAIN * candidates[0].salience;
   candidates.forEach(({ bpm }, row) => {
     const octaves = Math.log2(bpm / CENTER_BPM);
-    const context = [2 * octaves, 2 * octaves ** 2, logDuration, candidates[0].salience];
+    // At -1 the beats fall alternately on and between steps, which makes equal beats look unequal.
+    const stepAlignment = Math.cos(2 * Math.PI * convertBpmToLag(bpm));
+    const context = [2 * octaves, 2 * octaves ** 2, stepAlignment, logDuration, salience];
     output.set(logVariances, row * featureCount);
     output.set(context, (row + 1) * featureCount - CONTEXT_COUNT);
   });

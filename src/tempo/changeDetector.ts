@@ -1,6 +1,6 @@
 import { getBeatLossEvidence, getBeatStartEvidence, getNewSongEvidence } from './changeEvidence';
 import { LAG_COUNT, type Correlogram } from './correlogram';
-import type { ScoredTempo, Scorer } from './score';
+import type { Scorer } from './score';
 import type { RatedTempo } from './tempoEstimate';
 import { HOP_SECONDS, STEPS_PER_SECOND } from './timeBase';
 
@@ -36,8 +36,8 @@ function measureSimilarity(first: Float32Array, second: Float32Array): number {
 
 /**
  * Returns a function to call once per hop. It compares the `recent` correlogram with `song` as that
- * was 5 s ago, and sums the evidence for a change over time (CUSUM). It returns null until the sum
- * reaches 1, and then the scores of `recent`.
+ * was 5 s ago, and sums the evidence for a change over time (CUSUM). It returns whether the sum
+ * exceeds 1.
  */
 export function createChangeDetector(score: Scorer) {
   const references: Reference[] = [];
@@ -51,12 +51,12 @@ export function createChangeDetector(score: Scorer) {
     return references[0];
   }
 
-  return (song: Correlogram, recent: Correlogram, tempo: RatedTempo): ScoredTempo[] | null => {
+  return (song: Correlogram, recent: Correlogram, tempo: RatedTempo): boolean => {
     const reference = delayReference(song, tempo);
     const similarity = measureSimilarity(reference.channels, recent.channels);
     if (similarity >= SAME_SONG_SIMILARITY) {
       totalEvidence = 0;
-      return null;
+      return false;
     }
 
     const scores = score(recent);
@@ -67,6 +67,6 @@ export function createChangeDetector(score: Scorer) {
       isEstablished ? getNewSongEvidence(scores, similarity, reference) : -1,
     );
     totalEvidence = Math.max(0, totalEvidence + evidence);
-    return totalEvidence > 1 ? scores : null;
+    return totalEvidence > 1;
   };
 }

@@ -3,18 +3,18 @@ import { getBeatProbability, sumProbabilities, type ScoredTempo } from './score'
 import { isConfident, type RatedTempo } from './tempoEstimate';
 import { isSamePulse } from './tempoRelations';
 
-const NEW_SONG_BIAS = -0.25;
-const OLD_CONFIDENCE_WEIGHT = 0.28;
-const NEW_PULSE_WEIGHT = 0.42;
-const OLD_PULSE_WEIGHT = -0.25;
-const SIMILARITY_WEIGHT = -0.75;
+const NEW_SONG_BIAS = -0.35;
+const OLD_CONFIDENCE_WEIGHT = 0.38;
+const NEW_PULSE_WEIGHT = 0.4;
+const OLD_PULSE_WEIGHT = -0.8;
+const SIMILARITY_WEIGHT = -1.2;
 
 /** Low enough that a break of two bars ends first. */
 const BEAT_LOSS_RATE = 0.06;
-const BEAT_LOSS_PROBABILITY = 0.45;
+const BEAT_LOSS_PROBABILITY = 0.35;
 
 const START_WEIGHT = 1.2;
-const START_MARGIN = 0.55;
+const START_MARGIN = 0.7;
 
 function getBestPulseProbability(scores: ScoredTempo[]): number {
   return scores.length > 0 ? sumProbabilities(scores, scores[0].bpm, isSamePulse) : 0;

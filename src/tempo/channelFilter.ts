@@ -37,6 +37,22 @@ function createResidualConvolution(layer: DenseLayer, dilation: number) {
 }
 
 /**
+ * Compresses rows of the last layer's outputs to between -1 and 1 (softsign), so that one loud
+ * noise cannot dominate the autocorrelation, and overwrites channel 0 with the wavelet envelope.
+ */
+export function applyOutputActivation(channels: Float32Array, features: Float32Array): void {
+  const channelCount = CHANNEL_COUNT;
+  const featureCount = FEATURE_COUNT;
+  for (let row = 0, index = 0; index < channels.length; row++) {
+    channels[index++] = features[row * featureCount];
+    for (const end = (row + 1) * channelCount; index < end; index++) {
+      const value = channels[index];
+      channels[index] = value / (1 + Math.abs(value));
+    }
+  }
+}
+
+/**
  * Returns the fitted causal filter. It maps BATCH_STEPS rows of features to as many rows of
  * CHANNEL_COUNT zero-mean values, in a reused array. Channel 0 is the amplitude envelope itself.
  */
@@ -55,9 +71,7 @@ export function createChannelFilter(weights: Weights): (features: Float32Array) 
     applyDenseLayer(layers[0], features, hidden);
     for (const convolve of convolutions) convolve(hidden);
     applyDenseLayer(layers[layers.length - 1], hidden, channels);
-    for (let step = 0; step < BATCH_STEPS; step++) {
-      channels[step * CHANNEL_COUNT] = features[step * FEATURE_COUNT];
-    }
+    applyOutputActivation(channels, features);
     removeMeans(channels);
     return channels;
   };

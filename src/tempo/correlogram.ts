@@ -1,5 +1,5 @@
-/** Lags from 0 to about 6 s. */
-export const LAG_COUNT = 256;
+/** Lags from 0 to about 4.5 s. */
+export const LAG_COUNT = 192;
 /** Added to the value at lag 0, so that silence reads as no correlation. */
 export const ENERGY_FLOOR = 0.05;
 

@@ -1,11 +1,12 @@
 import { createEnvelopeFollower } from './envelope';
+import { SUBSTEP_COUNT } from './timeBase';
 
 /** Returns the envelope at `amplitude`, after 200 steps at `steadyAmplitude`. */
 function measureEnvelope(steadyAmplitude: number, amplitude: number): number {
   const followEnvelope = createEnvelopeFollower();
-  const createBands = (value: number) => [Float32Array.of(value, -value)];
-  for (let step = 0; step < 200; step++) followEnvelope(createBands(steadyAmplitude));
-  return followEnvelope(createBands(amplitude));
+  const createStep = (value: number) => new Float32Array(SUBSTEP_COUNT).fill(value);
+  for (let step = 0; step < 200; step++) followEnvelope(createStep(steadyAmplitude));
+  return followEnvelope(createStep(amplitude));
 }
 
 test.each([0, 0.5])('is 0 for a steady amplitude of %d', (amplitude) => {

@@ -1,10 +1,3 @@
-/** Returns `values` at the fractional `position`, by linear interpolation. */
-export function interpolateLinear(values: Float32Array, position: number): number {
-  const index = position | 0;
-  const lower = values[index];
-  return lower + (position - index) * (values[index + 1] - lower);
-}
-
 /**
  * Returns the cubic B-spline of `values` at the fractional `position`. It smooths, so a narrow
  * peak is not pulled towards a whole index.

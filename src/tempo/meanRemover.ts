@@ -1,13 +1,13 @@
 import { getSmoothingCoefficient } from './timeBase';
 
-const MEAN_COEFFICIENT = getSmoothingCoefficient(0.25);
+const MEAN_COEFFICIENT = getSmoothingCoefficient(0.15);
 
 /** Returns the weight of step `stepIndex` in the running mean, which starts as a plain average. */
 export function getMeanCoefficient(stepIndex: number): number {
   return Math.max(MEAN_COEFFICIENT, 1 / (stepIndex + 1));
 }
 
-/** Returns a function that subtracts each column's 0.25 s running mean from `rows`, in place. */
+/** Returns a function that subtracts each column's 0.15 s running mean from `rows`, in place. */
 export function createMeanRemover(columnCount: number): (rows: Float32Array) => void {
   const means = new Float64Array(columnCount);
   let stepIndex = 0;

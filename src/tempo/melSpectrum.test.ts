@@ -2,16 +2,16 @@ import { maxIndex, pairs } from 'd3-array';
 
 import { splitIntoFrames } from '../../test/sound/signal';
 import { generateSine } from '../../test/sound/sine';
+import { createBandSplitter } from './bandSplitter';
 import { createMelSpectrum } from './melSpectrum';
 import { ANALYSIS_RATE, STEP_LENGTH, STEPS_PER_SECOND } from './timeBase';
-import { createWaveletTransform } from './wavelet';
 
 function findLoudestBand(frequencyHz: number): number {
-  const transform = createWaveletTransform();
+  const splitBands = createBandSplitter();
   const getMelSpectrum = createMelSpectrum();
   const signal = { durationSeconds: 4 / STEPS_PER_SECOND, sampleRate: ANALYSIS_RATE };
   const steps = splitIntoFrames(generateSine(frequencyHz, signal), STEP_LENGTH);
-  return steps.map((step) => maxIndex(getMelSpectrum(transform(step))))[3];
+  return steps.map((step) => maxIndex(getMelSpectrum(splitBands(step))))[3];
 }
 
 test('a higher tone peaks in a higher band, within and across the wavelet bands', () => {
@@ -21,3 +21,12 @@ test('a higher tone peaks in a higher band, within and across the wavelet bands'
     expect(higher).toBeGreaterThan(lower);
   }
 });
+
+test.each([262, 440, 880])(
+  'a tone of %i Hz and its semitone peak in different bands',
+  (frequencyHz) => {
+    expect(findLoudestBand(frequencyHz * 2 ** (1 / 12))).toBeGreaterThan(
+      findLoudestBand(frequencyHz),
+    );
+  },
+);

@@ -2,13 +2,13 @@ import { countCandidateFeatures } from './candidateFeatures';
 import { BLOCK_SIZE, type LayerShape } from './denseLayer';
 import { FEATURE_COUNT } from './featureExtractor';
 
-export const CHANNEL_COUNT = 8;
+export const CHANNEL_COUNT = 12;
 export const FILTER_WIDTH = 16;
 export const TAP_COUNT = 3;
 /** Steps between the taps of each convolution. */
-export const DILATIONS = [1, 2, 4, 8];
+export const DILATIONS = [1, 3, 9];
 
-const SCORE_WIDTHS = [32, 16];
+const SCORE_WIDTHS = [32, 24];
 
 /** One item per layer of the two fitted networks, input side first. */
 export interface PerLayer<T> {

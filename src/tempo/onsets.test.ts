@@ -13,7 +13,7 @@ function detectStep(factor: number, lowestLevel = 1, otherLevel = lowestLevel): 
 test('a rise is an onset in its own group of bands only', () => {
   const [lowest, ...others] = detectStep(4);
 
-  expect(lowest).toBeGreaterThan(1);
+  expect(lowest).toBeCloseTo(Math.log1p(Math.log(3)), 1);
   expect(Math.max(...others)).toBe(0);
 });
 

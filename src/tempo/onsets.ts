@@ -1,11 +1,11 @@
-import { MEL_BAND_COUNT, WINDOW_STEPS } from './melSpectrum';
+import { MEL_BAND_COUNT, LONG_WINDOW_STEPS } from './melSpectrum';
 import { getSmoothingCoefficient } from './timeBase';
 
 export const ONSET_BAND_COUNT = 16;
 
 const GROUP_SIZE = MEL_BAND_COUNT / ONSET_BAND_COUNT;
 const REFERENCE_COEFFICIENT = getSmoothingCoefficient(3);
-const RECENT_COEFFICIENT = getSmoothingCoefficient(0.03);
+const RECENT_COEFFICIENT = getSmoothingCoefficient(0.07);
 const LEVEL_FLOOR = 1e-6;
 /** A band this far below the mean holds only leakage, whose ripple would read as a beat. */
 const RELATIVE_FLOOR = 0.02;
@@ -25,7 +25,7 @@ export function createOnsetDetector(): (magnitudes: Float32Array) => Float32Arra
   return (magnitudes) => {
     stepCount++;
     // A window that is still filling would read as an onset.
-    if (stepCount <= WINDOW_STEPS) recents.set(magnitudes);
+    if (stepCount <= LONG_WINDOW_STEPS) recents.set(magnitudes);
     const referenceCoefficient = Math.max(REFERENCE_COEFFICIENT, 1 / stepCount);
     const floor = LEVEL_FLOOR + RELATIVE_FLOOR * meanReference;
     const groupCount = onsets.length;
@@ -42,7 +42,8 @@ export function createOnsetDetector(): (magnitudes: Float32Array) => Float32Arra
         recents[band] = recent + RECENT_COEFFICIENT * (magnitude - recent);
         if (magnitude > recent) growth *= (reference + 2 * magnitude) / (reference + 2 * recent);
       }
-      onsets[group] = Math.log(growth);
+      // The outer logarithm keeps a click in silence near the range of music.
+      onsets[group] = Math.log1p(Math.log(growth));
     }
     meanReference = referenceTotal / magnitudes.length;
     return onsets;

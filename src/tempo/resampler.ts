@@ -1,6 +1,7 @@
 import { range, sum } from 'd3-array';
 
 import { createBlockCollector, type SampleSink } from './blockCollector';
+import { createHalfBandFilter } from './halfBandFilter';
 import { ANALYSIS_RATE, STEP_LENGTH } from './timeBase';
 
 const MIN_SAMPLE_RATE = 8_000;
@@ -10,34 +11,9 @@ const TAP_COUNT = 6;
 /** The interpolator's cutoff, as a fraction of the lower of its two rates. */
 const CUTOFF = 0.45;
 
-/** Halves the rate through the half-band filter (-1, 0, 9, 16, 9, 0, -1) / 32. */
-function halveRate(input: Float32Array, history: Float32Array, output: Float32Array): void {
-  let even1 = history[0];
-  let odd1 = history[1];
-  let odd2 = history[2];
-  let odd3 = history[3];
-  const length = output.length;
-  for (let index = 0; index < length; index++) {
-    const odd0 = input[2 * index + 1];
-    output[index] = 0.5 * even1 + 0.28125 * (odd1 + odd2) - 0.03125 * (odd0 + odd3);
-    even1 = input[2 * index];
-    odd3 = odd2;
-    odd2 = odd1;
-    odd1 = odd0;
-  }
-  history[0] = even1;
-  history[1] = odd1;
-  history[2] = odd2;
-  history[3] = odd3;
-}
-
 function createDecimator(outputLength: number, onOutput: SampleSink): SampleSink {
-  const history = new Float32Array(4);
-  const output = new Float32Array(outputLength);
-  return (input) => {
-    halveRate(input, history, output);
-    onOutput(output);
-  };
+  const halveRate = createHalfBandFilter(2 * outputLength);
+  return (input) => onOutput(halveRate(input));
 }
 
 /** Returns PHASE_COUNT Hann-windowed sinc kernels of unit gain, one after another. */

@@ -5,8 +5,8 @@ import { clampBpm } from './tempoRange';
 import { isSameTempo, listMultiples, METRICAL_RATIOS, OCTAVE_RATIOS } from './tempoRelations';
 
 /** Another tempo displaces a current rival only when it is clearly more probable. */
-const INCUMBENT_FACTOR = 2;
-const INCUMBENT_MARGIN = 0.005;
+const HYSTERESIS_FACTOR = 2;
+const HYSTERESIS_MARGIN = 0.005;
 
 /**
  * Returns the two most probable alternatives to `bpm`, best first; one is its half or its double.
@@ -18,13 +18,13 @@ export function selectRivals(
   currentRivals: number[],
   refine: (bpm: number) => number,
 ): number[] {
-  function selectBest(tempos: number[], incumbents: number[]): number {
-    const getMerit = (tempo: number) => {
+  function selectBest(tempos: number[], shownTempos: number[]): number {
+    const getBiasedProbability = (tempo: number) => {
       const probability = sumProbabilities(scores, tempo, isSameTempo);
-      const isIncumbent = incumbents.some((incumbent) => isSameTempo(incumbent, tempo));
-      return isIncumbent ? INCUMBENT_FACTOR * probability + INCUMBENT_MARGIN : probability;
+      const isShown = shownTempos.some((shownBpm) => isSameTempo(shownBpm, tempo));
+      return isShown ? HYSTERESIS_FACTOR * probability + HYSTERESIS_MARGIN : probability;
     };
-    return greatest(tempos, getMerit) ?? tempos[0];
+    return greatest(tempos, getBiasedProbability) ?? tempos[0];
   }
 
   const relatives = listMultiples(bpm, METRICAL_RATIOS);

@@ -1,6 +1,5 @@
 import { sum } from 'd3-array';
 
-import { getAliasingCorrection } from './aliasingCorrection';
 import type { Correlogram } from './correlogram';
 import { writeCandidateFeatures } from './candidateFeatures';
 import { CANDIDATE_COUNT, findCandidates } from './candidates';
@@ -33,11 +32,11 @@ export function createScorer(weights: Weights): Scorer {
     layers.forEach((layer, index) =>
       applyDenseLayer(layer, activations[index], activations[index + 1]),
     );
-    const odds = candidates.map(({ bpm }, row) => {
+    const odds = candidates.map((_, row) => {
       const offset = row * BLOCK_SIZE;
       const logit =
         outputs[offset] + outputs[offset + 1] + outputs[offset + 2] + outputs[offset + 3];
-      return Math.exp(logit) * getAliasingCorrection(correlogram, bpm);
+      return Math.exp(logit);
     });
     const total = 1 + sum(odds);
     return candidates

@@ -19,15 +19,10 @@ test('clicks at every whole tempo of the range read within 1 BPM from 5 s on', (
   expect(missedTempos).toEqual([]);
 });
 
-test.each([
-  [0, 5],
-  [0.1, 5],
-  [0.2, 5],
-  [0.25, 8],
-])('clicks at 80 with off-beats at gain %d read 80 from %i s on', (offBeatGain, seconds) => {
+test.each([0, 0.1, 0.2, 0.25])('clicks at 80 with off-beats at gain %d read 80', (offBeatGain) => {
   const clicks = generateClickTrack({ ...SIGNAL, bpm: 80, offBeatGain });
 
-  expect(measureWorstError(detectFrom(seconds, clicks), 80)).toBeLessThan(0.5);
+  expect(measureWorstError(detectFrom(5, clicks), 80)).toBeLessThan(0.5);
 });
 
 test.each(SEEDS)('a rock beat at 128 does not read as its half (seed %i)', (seed) => {

@@ -7,6 +7,7 @@ import { generateGroove } from '../../test/sound/groove';
 import { splitIntoFrames } from '../../test/sound/signal';
 import { createTempoDetector } from './tempoDetector';
 import type { TempoEstimate } from './tempoEstimate';
+import { ANALYSIS_RATE, STEP_LENGTH } from './timeBase';
 
 const CLICKS = { bpm: 128, durationSeconds: 4, sampleRate: 22_050 };
 
@@ -50,11 +51,11 @@ test('ignores an empty frame', () => {
 });
 
 test('does not modify a frame', () => {
-  const frame = new Float32Array(256).fill(0.5);
+  const frame = new Float32Array(STEP_LENGTH).fill(0.5);
 
-  detectFrames([[frame, 11_025]]);
+  detectFrames([[frame, ANALYSIS_RATE]]);
 
-  expect(frame).toEqual(new Float32Array(256).fill(0.5));
+  expect(frame).toEqual(new Float32Array(STEP_LENGTH).fill(0.5));
 });
 
 test.each([0, 7_999, NaN, Infinity])('rejects a sample rate of %d', (sampleRate) => {

@@ -14,7 +14,7 @@ test('keeps the previous octave while it has 0.8 of the peak', () => {
   expect(selectTempo(createScores(0.81), 120, 1)).toBe(120.5);
 });
 
-test('corrects a young reading that has less', () => {
+test('corrects a new reading that has less', () => {
   expect(selectTempo(createScores(0.79), 120, 1)).toBe(60);
 });
 

@@ -3,9 +3,9 @@ import { greatest } from 'd3-array';
 import { sumProbabilities, type ScoredTempo } from './score';
 import { isSamePulse, isSameTempo } from './tempoRelations';
 
-const FINALIST_COUNT = 4;
-const YOUNG_HOLD_RATIO = 0.8;
-const SETTLED_HOLD_RATIO = 0.04;
+const TOP_CANDIDATE_COUNT = 4;
+const INITIAL_HOLD_RATIO = 0.8;
+const SETTLED_HOLD_RATIO = 0.02;
 /** A less probable tempo cannot displace a settled reading, so a faint beat does not wander. */
 const SETTLED_MIN_PROBABILITY = 0.45;
 const SETTLING_START_SECONDS = 6.25;
@@ -17,9 +17,9 @@ const SETTLING_SECONDS = 1;
  */
 function getHoldThreshold(bestProbability: number, secondsShown: number): number {
   const progress = (secondsShown - SETTLING_START_SECONDS) / SETTLING_SECONDS;
-  const young = YOUNG_HOLD_RATIO * bestProbability;
+  const initial = INITIAL_HOLD_RATIO * bestProbability;
   const settled = SETTLED_HOLD_RATIO * (bestProbability - SETTLED_MIN_PROBABILITY);
-  return young + Math.min(1, Math.max(0, progress)) * (settled - young);
+  return initial + Math.min(1, Math.max(0, progress)) * (settled - initial);
 }
 
 /**
@@ -31,9 +31,9 @@ export function selectTempo(
   previousBpm: number | null,
   secondsShown: number,
 ): number {
-  const getMerit = ({ bpm, probability }: ScoredTempo) =>
+  const getUtility = ({ bpm, probability }: ScoredTempo) =>
     probability + sumProbabilities(scores, bpm, isSamePulse);
-  const best = greatest(scores.slice(0, FINALIST_COUNT), getMerit) ?? scores[0];
+  const best = greatest(scores.slice(0, TOP_CANDIDATE_COUNT), getUtility) ?? scores[0];
   if (previousBpm === null) return best.bpm;
 
   const heldProbability = sumProbabilities(scores, previousBpm, isSameTempo);

@@ -1,9 +1,6 @@
-import type { Span } from './autocorrelation';
 import { createConfidenceSmoother } from './confidence';
-import type { Correlogram } from './correlogram';
-import { createDriftFollower } from './driftFollower';
+import { createDriftFollower, type TempoMeters } from './driftFollower';
 import { createMedianFilter } from './medianFilter';
-import { refineTempo } from './refinement';
 import { selectRivals } from './rivals';
 import { getBeatProbability, sumProbabilities, type ScoredTempo } from './score';
 import type { RatedTempo } from './tempoEstimate';
@@ -14,11 +11,11 @@ import { HOP_SECONDS } from './timeBase';
 
 // The probabilities of any beat at which a reading appears and disappears.
 const SHOW_PROBABILITY = 0.2;
-const HIDE_PROBABILITY = 0.14;
+const HIDE_PROBABILITY = 0.12;
 /** Hum spreads its probability thinly over many unrelated tempos. */
 const SHOW_CONFIDENCE = 0.08;
 /** A tempo with less than this fraction of the new one's probability leaves the median at once. */
-const REFUTED_RATIO = 0.5;
+const REJECTION_RATIO = 0.5;
 
 export interface TrackedTempo extends RatedTempo {
   rivals: number[];
@@ -26,29 +23,32 @@ export interface TrackedTempo extends RatedTempo {
   hasBeat: boolean;
 }
 
-function isRefuted(scores: ScoredTempo[], previousBpm: number, bpm: number): boolean {
+function isRejected(scores: ScoredTempo[], previousBpm: number, bpm: number): boolean {
   const getProbability = (tempo: number) => sumProbabilities(scores, tempo, isSameTempo);
-  return getProbability(previousBpm) < REFUTED_RATIO * getProbability(bpm);
+  return getProbability(previousBpm) < REJECTION_RATIO * getProbability(bpm);
 }
 
 /** Returns a function that follows the tempo of one piece of music from hop to hop. */
-export function createTracker(refinementSpan: Span) {
-  const followDrift = createDriftFollower(refinementSpan);
-  const refineRival = (bpm: number) => refineTempo(refinementSpan.read(), bpm).bpm;
+export function createTracker(meters: TempoMeters) {
+  const refineRival = (bpm: number) => meters.settled.measure(bpm).bpm;
   const smoothConfidence = createConfidenceSmoother();
   const smoothBeatProbability = createConfidenceSmoother();
+  let followDrift = createDriftFollower(meters);
   let filterMedian = createMedianFilter();
   let previousBpm: number | null = null;
   let rivals: number[] = [];
   let secondsShown = 0;
 
-  return (scores: ScoredTempo[], recent: Correlogram): TrackedTempo => {
+  return (scores: ScoredTempo[]): TrackedTempo => {
     const selectedBpm = selectTempo(scores, previousBpm, secondsShown);
-    if (previousBpm !== null && isRefuted(scores, previousBpm, selectedBpm)) {
+    if (previousBpm !== null && isRejected(scores, previousBpm, selectedBpm)) {
       filterMedian = createMedianFilter();
     }
+    if (previousBpm !== null && !isSamePulse(selectedBpm, previousBpm)) {
+      followDrift = createDriftFollower(meters);
+    }
     previousBpm = selectedBpm;
-    const bpm = clampBpm(filterMedian(followDrift(selectedBpm, recent)));
+    const bpm = clampBpm(filterMedian(followDrift(selectedBpm)));
     rivals = selectRivals(scores, bpm, rivals, refineRival);
 
     const confidence = smoothConfidence(sumProbabilities(scores, selectedBpm, isSamePulse));

@@ -6,13 +6,15 @@ import { generateSine } from '../../test/sound/sine';
 import { ANALYSIS_RATE, STEP_LENGTH, STEPS_PER_SECOND } from './timeBase';
 import { createWaveletTransform } from './wavelet';
 
+const INPUT_LENGTH = STEP_LENGTH / 2;
+
 test('preserves the energy of any signal across steps', () => {
-  const steps = fc.int8Array({ minLength: STEP_LENGTH, maxLength: STEP_LENGTH });
+  const steps = fc.int8Array({ minLength: INPUT_LENGTH, maxLength: INPUT_LENGTH });
   const property = fc.property(steps, (values) => {
     const samples = Float32Array.from(values, (value) => value / 128);
     const transform = createWaveletTransform();
 
-    const energy = sum([samples, new Float32Array(STEP_LENGTH)], (step) =>
+    const energy = sum([samples, new Float32Array(INPUT_LENGTH)], (step) =>
       sum(transform(step), measureEnergy),
     );
 
@@ -22,7 +24,7 @@ test('preserves the energy of any signal across steps', () => {
 });
 
 test('has four vanishing moments: a cubic leaves no detail', () => {
-  const cubic = new Float32Array(STEP_LENGTH).map((_, index) => (index / 8) ** 3);
+  const cubic = new Float32Array(INPUT_LENGTH).map((_, index) => (index / 8) ** 3);
 
   const finestDetail = createWaveletTransform()(cubic)[4];
 
@@ -36,7 +38,7 @@ test.each([
   [2_000, 3],
   [4_000, 4],
 ])('puts %i Hz in band %i', (frequencyHz, band) => {
-  const signal = { durationSeconds: 1 / STEPS_PER_SECOND, sampleRate: ANALYSIS_RATE };
+  const signal = { durationSeconds: 1 / STEPS_PER_SECOND, sampleRate: ANALYSIS_RATE / 2 };
 
   const bands = createWaveletTransform()(generateSine(frequencyHz, signal));
 

@@ -1,7 +1,11 @@
 import { STEP_LENGTH } from './timeBase';
 
+const INPUT_LENGTH = STEP_LENGTH / 2;
+
 /** Coefficients per step in each band, lowest first: the approximation, then four details. */
-export const BAND_LENGTHS = [16, 16, 8, 4, 2].map((decimation) => STEP_LENGTH / decimation);
+export const WAVELET_BAND_LENGTHS = [16, 16, 8, 4, 2].map(
+  (decimation) => INPUT_LENGTH / decimation,
+);
 
 const LEVEL_COUNT = 4;
 const HISTORY_LENGTH = 6;
@@ -51,14 +55,14 @@ function splitBand(
 }
 
 /**
- * Returns a streaming four-level discrete wavelet transform. It maps one step of audio to five
- * reused arrays of BAND_LENGTHS coefficients.
+ * Returns a streaming four-level discrete wavelet transform. It maps one step of audio at
+ * 11,025 Hz to five reused arrays of WAVELET_BAND_LENGTHS coefficients.
  */
 export function createWaveletTransform(): (samples: Float32Array) => Float32Array[] {
   const levels = Array.from({ length: LEVEL_COUNT }, (_, level) => ({
     history: new Float32Array(HISTORY_LENGTH),
-    approximation: new Float32Array(STEP_LENGTH >> (level + 1)),
-    detail: new Float32Array(STEP_LENGTH >> (level + 1)),
+    approximation: new Float32Array(INPUT_LENGTH >> (level + 1)),
+    detail: new Float32Array(INPUT_LENGTH >> (level + 1)),
   }));
   const details = levels.map(({ detail }) => detail).reverse();
   const bands = [levels[LEVEL_COUNT - 1].approximation, ...details];

@@ -5,6 +5,7 @@ import { Command, InvalidArgumentError } from 'commander';
 
 import { formatAccuracy } from '../bench/report';
 import { resolveArgumentPath, runCommand } from '../commandLine';
+import { CACHE_DIRECTORY } from './cacheDirectory';
 import { buildDataset } from './examples/dataset';
 import { readSources } from './sources';
 import { selectSplit } from './split';
@@ -12,7 +13,7 @@ import { trainWeights, type TrainingOptions } from './training/trainer';
 import { validateWeights } from './validation/validation';
 
 const WEIGHTS_PATH = path.join(__dirname, '../../src/tempo/weights.json');
-const VALIDATION_WEIGHTS_PATH = path.join(__dirname, '../../.cache/fit/validation-weights.json');
+const VALIDATION_WEIGHTS_PATH = path.join(CACHE_DIRECTORY, 'validation-weights.json');
 
 function parseCount(argument: string): number {
   if (!/^[1-9]\d*$/.test(argument)) throw new InvalidArgumentError('Must be a positive integer.');
@@ -39,7 +40,7 @@ runCommand(
   new Command('npm run fit --')
     .description("Fits the detector's weights and writes them to src/tempo/weights.json.")
     .argument('<corpus>', 'directory laid out as in docs/tools.md', resolveArgumentPath)
-    .option('--iterations <count>', 'number of optimizer steps', parseCount, 10_000)
+    .option('--iterations <count>', 'number of optimizer steps', parseCount, 8_000)
     .option('--seed <integer>', 'seed of the initial weights and of the batches', parseCount, 1)
     .option(
       '--validate',

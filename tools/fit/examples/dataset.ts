@@ -20,25 +20,25 @@ function describeSets({ music, noBeat, acoustics }: Sources) {
   return [
     {
       label: 'Music',
-      share: 0.63,
+      share: 0.62,
       workerPath: require.resolve('./musicWorker'),
-      tasks: music.map((clip) => ({ clip, exampleCount: 8 })),
+      tasks: music.map((clip) => ({ clip, exampleCount: 6 })),
     },
     {
       label: 'Grooves',
-      share: 0.13,
+      share: 0.11,
       workerPath: require.resolve('./grooveWorker'),
       tasks: repeatTask(60),
     },
     {
       label: 'Metronomes',
-      share: 0.06,
+      share: 0.09,
       workerPath: require.resolve('./metronomeWorker'),
-      tasks: repeatTask(70),
+      tasks: repeatTask(120),
     },
     {
       label: 'Recordings without a beat',
-      share: 0.14,
+      share: 0.13,
       workerPath: require.resolve('./noBeatWorker'),
       tasks: sounds.map((clip, index) => ({
         clip,
@@ -48,9 +48,9 @@ function describeSets({ music, noBeat, acoustics }: Sources) {
     },
     {
       label: 'Synthetic sound without a beat',
-      share: 0.04,
+      share: 0.05,
       workerPath: require.resolve('./irregularWorker'),
-      tasks: repeatTask(40),
+      tasks: repeatTask(50),
     },
   ];
 }

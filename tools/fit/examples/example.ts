@@ -19,7 +19,7 @@ export function createExample(samples: Float32Array, bpm: number | null): Exampl
   for (let step = 0; step < stepCount; step++) {
     stepSamples.set(samples.subarray(step * STEP_LENGTH, (step + 1) * STEP_LENGTH));
     condition(stepSamples);
-    features.set(extractFeatures(stepSamples), step * FEATURE_COUNT);
+    features.set(extractFeatures(stepSamples).features, step * FEATURE_COUNT);
   }
   return { features, bpm };
 }

@@ -6,7 +6,7 @@ import { generateSilence } from '../../../test/sound/signal';
 const DRUMS: Drum[] = ['kick', 'snare', 'clap', 'hat', 'tom', 'percussion'];
 
 function renderBeep(random: Random): Float32Array {
-  const frequency = 300 * 2 ** random.uniform(0, 3.5);
+  const frequency = 300 * 2 ** random.uniform(0, 3.8);
   const decaySeconds = 0.002 * 2 ** random.uniform(0, 4);
   const beep = generateSilence({ durationSeconds: 7 * decaySeconds, sampleRate: ANALYSIS_RATE });
   return beep.map((_, index) => {

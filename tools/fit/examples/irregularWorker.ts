@@ -31,7 +31,7 @@ function generateSteadyNoise(random: Random): Float32Array {
 
 /** A steady tone beats against the step rate, which leaves a faint but periodic ripple. */
 function generateHum(random: Random): Float32Array {
-  const frequencyHz = 45 * 2 ** random.uniform(0, 6);
+  const frequencyHz = 45 * 2 ** random.uniform(0, 7);
   const hum = generateSine(frequencyHz, SYNTHETIC_SIGNAL);
   if (random.chance(0.5)) {
     mixInto(hum, generateSine(2 * frequencyHz, SYNTHETIC_SIGNAL), 0, random.uniform(0, 1));

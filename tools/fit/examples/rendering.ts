@@ -1,9 +1,8 @@
-import { createResampler } from '../../../src/tempo/resampler';
 import { ANALYSIS_RATE } from '../../../src/tempo/timeBase';
 import { createRandom, type Random } from '../../../test/sound/random';
-import { concatenateSignals } from '../../../test/sound/signal';
 import { loadPhoneSimulator } from '../../acoustics/acousticSources';
 import type { PhoneSimulator } from '../../acoustics/phoneSimulator';
+import { resample } from '../../acoustics/resample';
 import { readAudioFile } from '../../corpus/audioFile';
 import type { Sources } from '../sources';
 import { createExample, type Example } from './example';
@@ -35,12 +34,9 @@ export function drawSeed(random: Random): number {
   return random.integer(0, 2 ** 31);
 }
 
-/** Decodes a file to ANALYSIS_RATE with the detector's resampler, so that it aliases alike. */
 export async function readAnalysisAudio(filePath: string): Promise<Float32Array> {
   const { samples, sampleRate } = await readAudioFile(filePath);
-  const steps: Float32Array[] = [];
-  createResampler(sampleRate, (step) => steps.push(step.slice()))(samples);
-  return concatenateSignals(...steps);
+  return resample(samples, sampleRate, ANALYSIS_RATE);
 }
 
 /** Makes examples from `generateSound`, most of them through a simulated room and phone. */

@@ -11,6 +11,8 @@ import { drawExcerpt } from './excerpt';
 
 const EXCERPT_SECONDS = [6, 6, 7, 8, 9, 10, 11, MAX_WINDOW_SECONDS];
 const SHORT_WINDOW_SECONDS = [2.8, 6] as const;
+/** The first reading after Start comes from such a window. */
+const LEADING_WINDOW_PROBABILITY = 0.3;
 const DROPOUT_RATE = 0.1;
 
 /** A range of steps of one excerpt, whose tempo is to be found. */
@@ -62,7 +64,9 @@ export function drawBatch(
 
   const windows = excerpts.flatMap(({ bpm }, excerptIndex) => {
     const shortSteps = Math.round(random.uniform(...SHORT_WINDOW_SECONDS) * STEPS_PER_SECOND);
-    const firstStep = random.integer(0, stepCount - shortSteps + 1);
+    const firstStep = random.chance(LEADING_WINDOW_PROBABILITY)
+      ? 0
+      : random.integer(0, stepCount - shortSteps + 1);
     return [
       { excerptIndex, bpm, firstStep: 0, stepCount },
       { excerptIndex, bpm, firstStep, stepCount: shortSteps },

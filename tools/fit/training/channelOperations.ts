@@ -1,19 +1,19 @@
-import { FEATURE_COUNT } from '../../../src/tempo/featureExtractor';
+import { applyOutputActivation } from '../../../src/tempo/channelFilter';
 import { createMeanRemover, getMeanCoefficient } from '../../../src/tempo/meanRemover';
 import { CHANNEL_COUNT } from '../../../src/tempo/network';
 import type { Differentiable } from './operation';
 
-/** Overwrites channel 0 with the amplitude envelope, as the detector's channel filter does. */
-export function insertEnvelope(channels: Float32Array, features: Float32Array): Differentiable {
-  const channelCount = CHANNEL_COUNT;
-  const featureCount = FEATURE_COUNT;
-  const rowCount = channels.length / channelCount;
-  for (let row = 0; row < rowCount; row++) {
-    channels[row * channelCount] = features[row * featureCount];
-  }
+/** The detector's `applyOutputActivation`. Channel 0 does not depend on `channels`. */
+export function applyActivation(channels: Float32Array, features: Float32Array): Differentiable {
+  applyOutputActivation(channels, features);
 
   function backpropagate(gradient: Float32Array): Float32Array {
-    for (let row = 0; row < rowCount; row++) gradient[row * channelCount] = 0;
+    const channelCount = CHANNEL_COUNT;
+    for (let index = 0; index < gradient.length; index++) {
+      const distanceToLimit = 1 - Math.abs(channels[index]);
+      gradient[index] *= distanceToLimit * distanceToLimit;
+    }
+    for (let index = 0; index < gradient.length; index += channelCount) gradient[index] = 0;
     return gradient;
   }
   return { output: channels, backpropagate };

@@ -1,58 +1,50 @@
 import { range } from 'd3-array';
 
 import { FEATURE_COUNT } from '../../../src/tempo/featureExtractor';
-import { clampBpm } from '../../../src/tempo/tempoRange';
+import { ONSET_BAND_COUNT } from '../../../src/tempo/onsets';
 import type { Random } from '../../../test/sound/random';
 import type { Example } from '../examples/example';
 
 const AUGMENTATION_PROBABILITY = 0.85;
-const MAX_LOG_SPEED = 0.06;
 const FEATURE_GAIN_DEVIATION = 0.15;
-const MAX_INTERFERENCE_SHARE = 0.23;
+/** In onset bands. */
+const MAX_PITCH_SHIFT = 1;
+const FIRST_ONSET_INDEX = FEATURE_COUNT - ONSET_BAND_COUNT;
 /** The running means are still settling at the start of an example, as they are after Start. */
-const FROM_START_PROBABILITY = 0.1;
+const FROM_START_PROBABILITY = 0.25;
 
-/** Adds a random part of `source` to `output`, played at `speed` and with one gain per feature. */
-function addPart(
-  source: Float32Array,
-  speed: number,
-  gains: number[],
-  random: Random,
-  output: Float32Array,
-): void {
-  const featureCount = gains.length;
-  const lastStep = source.length / featureCount - 1;
-  const stepCount = Math.min(output.length / featureCount, Math.floor(lastStep / speed));
-  const firstStep = random.chance(FROM_START_PROBABILITY)
-    ? 0
-    : random.integer(0, Math.max(0, lastStep - stepCount * speed));
-  for (let step = 0; step < stepCount; step++) {
-    const position = firstStep + step * speed;
-    const offset = Math.floor(position) * featureCount;
-    const fraction = position - Math.floor(position);
-    for (let index = 0; index < featureCount; index++) {
-      const value = source[offset + index];
-      const slope = source[offset + featureCount + index] - value;
-      output[step * featureCount + index] += gains[index] * (value + fraction * slope);
-    }
-  }
+/** Returns the fractional index of the feature that moves to `index` when the pitch is shifted. */
+function getSourcePosition(index: number, pitchShift: number): number {
+  if (index < FIRST_ONSET_INDEX) return index;
+  return Math.min(FEATURE_COUNT - 1, Math.max(FIRST_ONSET_INDEX, index + pitchShift));
 }
 
 /**
- * Returns `stepCount` steps of one of `examples`. Most are stretched, equalised and mixed with a
- * faint second example; without that, the network memorises the hard clips.
+ * Returns `stepCount` steps of one of `examples`, padded with zeros if it is shorter. Most are
+ * equalised and shifted in pitch; without that, the network memorises the hard clips.
  */
 export function drawExcerpt(examples: Example[], stepCount: number, random: Random): Example {
-  const { features: source, bpm } = random.pick(examples);
-  const amount = random.chance(AUGMENTATION_PROBABILITY) ? 1 : 0;
-  const drawnSpeed = Math.exp(amount * random.uniform(-MAX_LOG_SPEED, MAX_LOG_SPEED));
-  const speed = bpm === null ? drawnSpeed : clampBpm(drawnSpeed * bpm) / bpm;
-  const interferenceShare = amount * random.uniform(0, MAX_INTERFERENCE_SHARE);
-  const drawGains = (share: number) =>
-    range(FEATURE_COUNT).map(() => share * random.normal(1, amount * FEATURE_GAIN_DEVIATION));
+  const featureCount = FEATURE_COUNT;
+  const example = random.pick(examples);
+  const lastStart = Math.max(0, example.features.length / featureCount - stepCount);
+  const start = random.chance(FROM_START_PROBABILITY) ? 0 : random.integer(0, lastStart + 1);
+  const source = example.features.subarray(
+    start * featureCount,
+    (start + stepCount) * featureCount,
+  );
 
-  const features = new Float32Array(stepCount * FEATURE_COUNT);
-  addPart(source, speed, drawGains(1 - interferenceShare), random, features);
-  addPart(random.pick(examples).features, 1, drawGains(interferenceShare), random, features);
-  return { features, bpm: bpm === null ? null : speed * bpm };
+  const amount = random.chance(AUGMENTATION_PROBABILITY) ? 1 : 0;
+  const pitchShift = amount * random.uniform(-MAX_PITCH_SHIFT, MAX_PITCH_SHIFT);
+  const features = new Float32Array(stepCount * featureCount);
+  for (const index of range(featureCount)) {
+    const gain = random.normal(1, amount * FEATURE_GAIN_DEVIATION);
+    const position = getSourcePosition(index, pitchShift);
+    const lower = Math.floor(position);
+    const upper = Math.ceil(position);
+    for (let row = 0; row < source.length; row += featureCount) {
+      const value = source[row + lower];
+      features[row + index] = gain * (value + (position - lower) * (source[row + upper] - value));
+    }
+  }
+  return { features, bpm: example.bpm };
 }

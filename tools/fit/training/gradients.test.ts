@@ -1,11 +1,12 @@
 import * as tf from '@tensorflow/tfjs';
 import { sum } from 'd3-array';
 
+import { FEATURE_COUNT } from '../../../src/tempo/featureExtractor';
 import { CHANNEL_COUNT } from '../../../src/tempo/network';
 import { createRandom } from '../../../test/sound/random';
 import { applyGain, mixSignals } from '../../../test/sound/signal';
 import { initializeBackend } from './backend';
-import { removeMeans } from './channelOperations';
+import { applyActivation, removeMeans } from './channelOperations';
 import { sumLagProducts } from './lagProducts';
 import { applyLayer } from './layerOperations';
 import { readValues, type Differentiable } from './operation';
@@ -51,6 +52,10 @@ function convolve(values: Float32Array): Differentiable {
 }
 
 test.each([
+  [
+    'the output activation',
+    (values: Float32Array) => applyActivation(values, drawValues(STEP_COUNT * FEATURE_COUNT, 4)),
+  ],
   ['the mean removal', (values: Float32Array) => removeMeans(values, CHANNEL_COUNT)],
   ['the lag products', sumLagProducts],
   ['the score inputs', computeScoreInputs],

@@ -12,7 +12,7 @@ import {
 } from '../../../src/tempo/network';
 import { concatenateSignals, splitIntoFrames } from '../../../test/sound/signal';
 import type { Batch } from './batch';
-import { insertEnvelope, removeMeans } from './channelOperations';
+import { applyActivation, removeMeans } from './channelOperations';
 import { applyLayer } from './layerOperations';
 import { applyOperation } from './operation';
 import { CANDIDATE_FEATURE_COUNT, computeWindowFeatures } from './windowFeatures';
@@ -36,7 +36,9 @@ function filterChannels(parameters: tf.Tensor[], { features, excerptCount }: Bat
     hidden = tf.add(hidden, applyFilterLayer(index + 1, hidden, rowDelays));
   });
   const outputs = applyFilterLayer(shapes.length - 1, hidden);
-  const channels = applyOperation(outputs, CHANNEL_COUNT, (rows) => insertEnvelope(rows, features));
+  const channels = applyOperation(outputs, CHANNEL_COUNT, (rows) =>
+    applyActivation(rows, features),
+  );
   return applyOperation(channels, CHANNEL_COUNT, (rows) =>
     removeMeans(rows, excerptCount * CHANNEL_COUNT),
   );

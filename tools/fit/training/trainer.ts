@@ -5,6 +5,7 @@ import type { Weights } from '../../../src/tempo/network';
 import { createRandom } from '../../../test/sound/random';
 import type { ExampleSet } from '../examples/dataset';
 import { drawSeed } from '../examples/rendering';
+import { bundleWorker } from '../workerBundle';
 import { initializeBackend } from './backend';
 import type { GradientResult } from './gradients';
 import type { GradientTask } from './gradientWorker';
@@ -13,7 +14,7 @@ import { convertToWeights, initializeParameters } from './parameters';
 
 /** Fixed, so that the result does not depend on the number of cores. */
 const SHARD_COUNT = 2;
-const PEAK_LEARNING_RATE = 0.02;
+const PEAK_LEARNING_RATE = 0.012;
 const WARM_UP_ITERATIONS = 50;
 const LOG_INTERVAL = 250;
 
@@ -36,7 +37,7 @@ export async function trainWeights(
   let parameters = initializeParameters(random);
   const applyGradients = createOptimizer(parameters);
   const pool = new Piscina<GradientTask, GradientResult>({
-    filename: require.resolve('./gradientWorker'),
+    filename: await bundleWorker(require.resolve('./gradientWorker')),
     workerData: dataset,
     minThreads: SHARD_COUNT,
     maxThreads: SHARD_COUNT,
