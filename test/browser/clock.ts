@@ -7,3 +7,8 @@ const PAUSE_OFFSET_MS = 60_000;
 export async function pauseClock(page: Page): Promise<void> {
   await page.clock.pauseAt((await page.evaluate(() => Date.now())) + PAUSE_OFFSET_MS);
 }
+
+/** Waits on the page's own timer, which fires after every earlier timer of at most `delayMs`. */
+export async function waitForPageTimer(page: Page, delayMs: number): Promise<void> {
+  await page.evaluate((delay) => new Promise((resolve) => setTimeout(resolve, delay)), delayMs);
+}

@@ -1,23 +1,16 @@
 import { expect, test, type Locator, type Page } from '@playwright/test';
 import { DOUBLE_PRESS_TIMEOUT_MS } from '../../src/ui/input';
 import { createReadings, formatReadingsFile } from '../readings/createReadings';
-import { pauseClock } from './clock';
+import { pauseClock, waitForPageTimer } from './clock';
 import { getCenter, type Point } from './input';
 import { writeStoredFiles } from './storedFiles';
 import { enterTempo } from './toolUse';
 
 test.use({ hasTouch: true });
 
-/** The fake clock cannot cancel an earlier press's real timer, which would end the double press. */
-function waitForPressTimeout(page: Page): Promise<void> {
-  return page.evaluate(
-    (timeoutMs) => new Promise((resolve) => setTimeout(resolve, timeoutMs)),
-    DOUBLE_PRESS_TIMEOUT_MS,
-  );
-}
-
 async function tapTwice(page: Page, { x, y }: Point, intervalMs = 200) {
-  await waitForPressTimeout(page);
+  // The fake clock cannot cancel an earlier press's real timer, which would end the double press.
+  await waitForPageTimer(page, DOUBLE_PRESS_TIMEOUT_MS);
   // Not earlier: the fake clock replaces the event timestamps that enterTempo sets.
   await page.clock.install();
   await pauseClock(page);
