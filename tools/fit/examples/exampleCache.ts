@@ -12,9 +12,10 @@ import type { Example } from './example';
 /** Runs the tasks of `job`, except those that the same code has already run. */
 export async function renderWithCache<Task>(job: WorkerJob<Task>): Promise<Example[]> {
   const workerPath = await bundleWorker(job.workerPath);
-  const sourceHash = createHash('sha256').update(await readFile(workerPath));
-  const getCachePath = (task: Task) =>
-    path.join(CACHE_DIRECTORY, sourceHash.copy().update(JSON.stringify(task)).digest('hex'));
+  const getCachePath = (task: Task) => {
+    const key = JSON.stringify([path.basename(workerPath), task]);
+    return path.join(CACHE_DIRECTORY, createHash('sha256').update(key).digest('hex'));
+  };
 
   const tasks = job.tasks.filter((task) => !existsSync(getCachePath(task)));
   let taskIndex = 0;
